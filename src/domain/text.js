@@ -1,0 +1,4 @@
+/** Returns the number of code points in `text` after trimming. */
+export function countCharacters(text) {
+  return Array.from(text.trim()).length;
+}

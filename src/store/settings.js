@@ -1,0 +1,29 @@
+import { getSuggestedAgeGroup } from '../domain/age';
+import { ageGroupChosen, selectHasChosenAgeGroup } from './launchSlice';
+import { saveRecord } from './persistence';
+import { selectChildProfile, selectSettings } from './recordsSlice';
+
+/** Merges `changes` into the settings. Returns whether it saved. */
+export function saveSettings(changes) {
+  return (dispatch, getState) =>
+    dispatch(saveRecord('settings', { ...selectSettings(getState()), ...changes }));
+}
+
+/** Shows `ageGroup` on Home in place of the suggestion. Returns whether it saved. */
+export function chooseAgeGroup(ageGroup) {
+  return dispatch => {
+    const isSaved = dispatch(saveSettings({ ageGroupShown: ageGroup }));
+    if (isSaved) {
+      dispatch(ageGroupChosen());
+    }
+    return isSaved;
+  };
+}
+
+export function selectAgeGroup(state, now) {
+  const birthday = selectChildProfile(state)?.birthday;
+  if (birthday && !selectHasChosenAgeGroup(state)) {
+    return getSuggestedAgeGroup(birthday, now);
+  }
+  return selectSettings(state).ageGroupShown;
+}
