@@ -1,0 +1,11 @@
+import { AppText } from './AppText';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+
+export function ErrorText({ message, ...textProps }) {
+  useAnnouncement(message);
+  return (
+    <AppText role="alert" variant="callout" weight="bold" color="danger" {...textProps}>
+      {message}
+    </AppText>
+  );
+}

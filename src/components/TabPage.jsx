@@ -1,0 +1,17 @@
+import { ScrollView, View } from 'react-native';
+import { usePageLayout } from '../hooks/usePageLayout';
+
+/** A scrolling screen whose end clears the floating tab bar. */
+export function TabPage({ maxWidth, children }) {
+  const { paddingHorizontal, paddingTop, tabBarClearance } = usePageLayout(maxWidth);
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop }}>
+      <ScrollView
+        contentContainerClassName="gap-3"
+        contentContainerStyle={{ paddingHorizontal, paddingBottom: tabBarClearance }}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}

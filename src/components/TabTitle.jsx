@@ -1,0 +1,9 @@
+import { AppText } from './AppText';
+
+export function TabTitle({ title }) {
+  return (
+    <AppText role="heading" variant="title">
+      {title}
+    </AppText>
+  );
+}

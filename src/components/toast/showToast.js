@@ -1,0 +1,11 @@
+import Toast from 'react-native-toast-message';
+import { i18n } from '../../localization/i18n';
+
+/** Shows `message`, with an Undo button if `onUndo` is given. */
+export function showToast(message, onUndo) {
+  Toast.show({ type: 'success', text1: message, props: { onUndo } });
+}
+
+export function showSaveFailedToast() {
+  Toast.show({ type: 'error', text1: i18n.t('common.saveFailed') });
+}
