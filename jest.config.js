@@ -1,0 +1,32 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@fortawesome/react-native',
+  '@noble',
+  '@reduxjs',
+  '@sayem314',
+  'immer',
+  'react-error-boundary',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: 'android', platforms: ['android', 'ios', 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['**/*.test.{js,jsx}'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  testTimeout: 60_000,
+  fakeTimers: { enableGlobally: true },
+  transform: {
+    '\\.(jsx?|tsx?)$': 'babel-jest',
+  },
+  transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  moduleNameMapper: {
+    '\\.svg$': '<rootDir>/test/SvgAsset.jsx',
+    '^react-native-reanimated$': 'react-native-reanimated/src',
+  },
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.js'],
+};

@@ -1,0 +1,137 @@
+import { Bubble } from '../../components/art/Bubble';
+import { Cloud } from '../../components/art/Cloud';
+import {
+  WHALE_ANCHORS,
+  WhaleBody,
+  WhaleEye,
+  WhaleFin,
+  WhaleTail,
+} from '../../components/art/Whale';
+import { getParticleCount } from '../engine/motion.worklet';
+import { SceneBackground } from '../engine/SceneBackground';
+import { Sprite, SpritePool } from '../engine/Sprite';
+import { Droplets, getWhaleColor, Ring, SeaWave, Splash, Toy, WhaleMouth } from './art';
+import { BUBBLE_ART_RADIUS, MAX_BUBBLE_RADIUS, MAX_SMALL_BUBBLE_RADIUS } from './bubbles.worklet';
+import { WAVES } from './scenery.worklet';
+import { TOY_KINDS } from './toys.worklet';
+
+const SKY_COLORS = ['#2A55BE', '#3577D4', '#4AA0E4', '#86D3F3'];
+const WAVE_OVERHANG = 110;
+const WAVE_DEPTH = 64;
+const DROPLET_COUNT = 10;
+const HIGH_CONTRAST_CLOUD = { color: '#000000', stroke: '#FFFFFF', strokeWidth: 6 };
+
+function WaveSprite({ index, sceneWidth, highContrast }) {
+  const width = sceneWidth + WAVE_OVERHANG;
+  const art = (
+    <SeaWave layerIndex={index} width={width} depth={WAVE_DEPTH} highContrast={highContrast} />
+  );
+  return <Sprite name="waves" index={index} width={width} height={2 * WAVE_DEPTH} art={art} />;
+}
+
+function WhaleSprite({ highContrast }) {
+  const color = getWhaleColor(highContrast);
+  return (
+    <Sprite name="whale" width={244} height={136} art={<WhaleBody color={color} />}>
+      <Sprite
+        name="whaleTail"
+        anchor={WHALE_ANCHORS.tail}
+        width={68}
+        height={68}
+        art={<WhaleTail color={color} />}
+      />
+      <Sprite
+        name="whaleFin"
+        anchor={WHALE_ANCHORS.fin}
+        width={72}
+        height={56}
+        art={<WhaleFin />}
+      />
+      <Sprite
+        name="whaleEye"
+        anchor={WHALE_ANCHORS.eye}
+        width={18}
+        height={18}
+        art={<WhaleEye />}
+      />
+      <Sprite
+        name="whaleMouth"
+        anchor={WHALE_ANCHORS.mouth}
+        width={38}
+        height={38}
+        art={<WhaleMouth />}
+      />
+    </Sprite>
+  );
+}
+
+function BubblePool({ name, maxRadius, rimWidth, highContrast }) {
+  return (
+    <SpritePool
+      name={name}
+      width={104}
+      height={104}
+      maxScale={maxRadius / BUBBLE_ART_RADIUS}
+      renderArt={index => (
+        <Bubble tintIndex={index} rimWidth={rimWidth} highContrast={highContrast} />
+      )}
+    />
+  );
+}
+
+export function BubblesScene({ width, highContrast, motion }) {
+  const [backWave, middleWave, frontWave] = WAVES.map((_, index) => (
+    <WaveSprite key={index} index={index} sceneWidth={width} highContrast={highContrast} />
+  ));
+  const dropletCount = getParticleCount(motion, DROPLET_COUNT);
+
+  return (
+    <>
+      <SceneBackground colors={SKY_COLORS} highContrast={highContrast} />
+      <SpritePool
+        name="clouds"
+        width={190}
+        height={130}
+        renderArt={() => <Cloud {...(highContrast && HIGH_CONTRAST_CLOUD)} />}
+      />
+      {backWave}
+      <WhaleSprite highContrast={highContrast} />
+      {middleWave}
+      <SpritePool
+        name="toys"
+        width={136}
+        height={126}
+        maxScale={1.1}
+        renderArt={index => <Toy kind={TOY_KINDS[index]} />}
+      />
+      <SpritePool name="splashes" width={116} height={130} renderArt={() => <Splash />} />
+      {frontWave}
+      <BubblePool
+        name="smallBubbles"
+        maxRadius={MAX_SMALL_BUBBLE_RADIUS}
+        rimWidth={4.5}
+        highContrast={highContrast}
+      />
+      <BubblePool
+        name="largeBubbles"
+        maxRadius={MAX_BUBBLE_RADIUS}
+        rimWidth={2.2}
+        highContrast={highContrast}
+      />
+      <SpritePool
+        name="rings"
+        width={104}
+        height={104}
+        maxScale={1.5}
+        renderArt={() => <Ring highContrast={highContrast} />}
+      />
+      <SpritePool
+        name="droplets"
+        width={112}
+        height={112}
+        maxScale={1.5}
+        renderArt={() => <Droplets count={dropletCount} />}
+      />
+    </>
+  );
+}

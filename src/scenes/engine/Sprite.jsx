@@ -1,0 +1,85 @@
+import { useMemo } from 'react';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg from 'react-native-svg';
+import { CoordinatesContext, useCoordinates, useSharedPoses } from './spriteContexts';
+
+const ORIGIN = { x: 0, y: 0 };
+
+function usePoseStyle(sharedPose, pointsPerUnit, maxScale) {
+  return useAnimatedStyle(() => {
+    const pose = sharedPose.value;
+    if (pose === null) {
+      return { opacity: 0 };
+    }
+    return {
+      opacity: pose.opacity,
+      transform: [
+        { translateX: pose.x * pointsPerUnit },
+        { translateY: pose.y * pointsPerUnit },
+        { rotate: `${pose.rotation.toFixed(3)}rad` },
+        { scaleX: pose.scaleX / maxScale },
+        { scaleY: pose.scaleY / maxScale },
+      ],
+    };
+  });
+}
+
+/**
+ * The view of `state.sprites[name][index]`.
+ *
+ * - `art` is static SVG content, drawn around the origin within `width` by `height` units.
+ * - `maxScale` is the largest scale at which it must look sharp: the art is rasterized once.
+ * - `children` are nested sprites or views. They move with this sprite and use its units.
+ * - `anchor` is the point, in the parent's units, from which the sprite's `x` and `y` count.
+ */
+export function Sprite({
+  name,
+  index = 0,
+  width,
+  height,
+  maxScale = 1,
+  anchor = ORIGIN,
+  art,
+  children,
+}) {
+  const parent = useCoordinates();
+  const poseStyle = usePoseStyle(useSharedPoses(name)[index], parent.pointsPerUnit, maxScale);
+  const pointsPerUnit = parent.pointsPerUnit * maxScale;
+  const originX = (width * pointsPerUnit) / 2;
+  const originY = (height * pointsPerUnit) / 2;
+  const coordinates = useMemo(
+    () => ({ originX, originY, pointsPerUnit }),
+    [originX, originY, pointsPerUnit],
+  );
+  const frame = {
+    position: 'absolute',
+    left: parent.originX + anchor.x * parent.pointsPerUnit - originX,
+    top: parent.originY + anchor.y * parent.pointsPerUnit - originY,
+    width: 2 * originX,
+    height: 2 * originY,
+  };
+
+  return (
+    <Animated.View testID="sprite" style={[frame, poseStyle]}>
+      {art && (
+        <Svg
+          width={frame.width}
+          height={frame.height}
+          viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+        >
+          {art}
+        </Svg>
+      )}
+      <CoordinatesContext value={coordinates}>{children}</CoordinatesContext>
+    </Animated.View>
+  );
+}
+
+/** A `Sprite` for each sprite of the pool `name`, with `renderArt(index)` and `renderChildren(index)`. */
+export function SpritePool({ name, renderArt, renderChildren, ...spriteProps }) {
+  return useSharedPoses(name).map((_, index) => (
+    <Sprite key={index} name={name} index={index} art={renderArt?.(index)} {...spriteProps}>
+      {renderChildren?.(index)}
+    </Sprite>
+  ));
+}

@@ -1,0 +1,197 @@
+import { getAttackMs, getLoudnessDb, getPeak, SAMPLE_RATE } from '../../test/audioAnalysis';
+import { createSceneDriver, FRAME_MS, sendRandomTouch } from '../../test/sceneDriver';
+import { getPlayScreen } from '../domain/playScreens';
+import { SCENES } from './registry';
+
+const TEN_FINGERS = Array.from({ length: 10 }, (_, id) => ({
+  id,
+  x: id % 2 ? 300 : 90,
+  y: 60 + 78 * id,
+}));
+const WINDOW_SIZES = [
+  { width: 390, height: 692 },
+  { width: 390, height: 844 },
+  { width: 874, height: 607 },
+];
+
+function playRandomly(driver, durationMs) {
+  const random = { seed: 7 };
+  const soundNames = new Set();
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_MS) {
+    sendRandomTouch(driver, random);
+    driver.advance(FRAME_MS);
+    driver.takeSounds().forEach(soundName => soundNames.add(soundName));
+  }
+  return [...soundNames];
+}
+
+function releaseAllFingers(driver) {
+  TEN_FINGERS.forEach(({ id }) => driver.release(id));
+}
+
+/** Presses ten fingers in turn, and returns the ids of those that left the next frame unchanged. */
+function findIgnoredFingers(driver) {
+  return TEN_FINGERS.filter(touch => {
+    const untouchedDriver = driver.clone();
+    driver.press(touch);
+    driver.advance(FRAME_MS);
+    untouchedDriver.advance(FRAME_MS);
+    return JSON.stringify(driver.getPoses()) === JSON.stringify(untouchedDriver.getPoses());
+  }).map(touch => touch.id);
+}
+
+function collectLeafValues(value) {
+  return value !== null && typeof value === 'object'
+    ? Object.values(value).flatMap(collectLeafValues)
+    : [value];
+}
+
+function isBoundedJsonValue(value) {
+  if (typeof value === 'number') {
+    return Math.abs(value) <= 2 ** 32;
+  }
+  return value === null || typeof value === 'string' || typeof value === 'boolean';
+}
+
+describe.each(Object.entries(SCENES))('%s', (screenKey, { simulation, sounds }) => {
+  const { group, usesSound } = getPlayScreen(screenKey);
+  const createDriver = options => createSceneDriver(simulation, { group, ...options });
+
+  test('is populated in its first frame', () => {
+    expect(createDriver().getPoses().filter(Boolean).length).toBeGreaterThan(0);
+  });
+
+  test('has fewer than 100 animated views', () => {
+    expect(createDriver().getPoses().length).toBeLessThan(100);
+  });
+
+  test.each([false, true])(
+    'moves in every second without a touch, with reduceMotion %s',
+    reduceMotion => {
+      const driver = createDriver({ reduceMotion });
+
+      const frames = Array.from({ length: 40 }, () => {
+        driver.advance(1000);
+        return JSON.stringify(driver.getPoses());
+      });
+
+      expect(frames.findIndex((frame, index) => frame === frames[index + 1])).toBe(-1);
+    },
+  );
+
+  test('is silent without a touch', () => {
+    const driver = createDriver();
+
+    driver.advance(30_000);
+
+    expect(driver.takeSounds()).toEqual([]);
+  });
+
+  test('responds to each of ten fingers in the next frame', () => {
+    expect(findIgnoredFingers(createDriver())).toEqual([]);
+  });
+
+  test('responds to each of ten fingers after random input has filled its pools', () => {
+    const driver = createDriver();
+    playRandomly(driver, 10_000);
+    releaseAllFingers(driver);
+
+    expect(findIgnoredFingers(driver)).toEqual([]);
+  });
+
+  test('holds no sprite after its touches end', () => {
+    const driver = createDriver();
+    playRandomly(driver, 10_000);
+
+    releaseAllFingers(driver);
+    driver.advance(FRAME_MS);
+
+    const sprites = Object.values(driver.state.sprites).flat();
+    expect(sprites.filter(sprite => sprite.isActive && sprite.isHeld)).toEqual([]);
+  });
+
+  test.each(WINDOW_SIZES)(
+    'keeps finite JSON state under random input at $width by $height',
+    size => {
+      const driver = createDriver(size);
+
+      playRandomly(driver, 60_000);
+
+      expect(collectLeafValues(driver.state).filter(value => !isBoundedJsonValue(value))).toEqual(
+        [],
+      );
+    },
+  );
+
+  test('does not grow its state under random input', () => {
+    const driver = createDriver();
+    playRandomly(driver, 30_000);
+    const earlyValueCount = collectLeafValues(driver.state).length;
+
+    playRandomly(driver, 180_000);
+
+    expect(collectLeafValues(driver.state).length / earlyValueCount).toBeLessThan(1.3);
+  });
+
+  test('continues identically after a JSON round trip of its state', () => {
+    const driver = createDriver();
+    playRandomly(driver, 3000);
+    const restoredDriver = driver.clone();
+
+    playRandomly(driver, 3000);
+    playRandomly(restoredDriver, 3000);
+
+    expect(JSON.stringify(restoredDriver.getPoses())).toBe(JSON.stringify(driver.getPoses()));
+  });
+
+  test('moves the same at 60 and 120 Hz', () => {
+    const [posesAt60Hz, posesAt120Hz] = [60, 120].map(rateHz => {
+      const driver = createDriver();
+      driver.press({ x: 120, y: 460 });
+      driver.release();
+      driver.advance(1150, 1000 / rateHz);
+      return driver.getPoses();
+    });
+
+    const distances = posesAt60Hz.map((pose, index) => {
+      const otherPose = posesAt120Hz[index];
+      return pose && otherPose ? Math.hypot(pose.x - otherPose.x, pose.y - otherPose.y) : 0;
+    });
+    expect(Math.max(...distances)).toBeLessThan(4);
+  });
+
+  test('requests only sounds that it defines', () => {
+    const requestedNames = playRandomly(createDriver(), 60_000);
+
+    expect(Object.keys(sounds)).toEqual(expect.arrayContaining(requestedNames));
+  });
+
+  test('sounds on touch only if the catalogue says so', () => {
+    expect(playRandomly(createDriver(), 5000).length > 0).toBe(usesSound);
+  });
+});
+
+const SOUND_CASES = Object.entries(SCENES).flatMap(([screenKey, { sounds }]) =>
+  Object.entries(sounds).map(([soundName, synthesize]) => [
+    `${screenKey} sound ${soundName}`,
+    synthesize(SAMPLE_RATE),
+  ]),
+);
+
+describe.each(SOUND_CASES)('%s', (_title, samples) => {
+  test('has an attack of at least 20 ms', () => {
+    expect(getAttackMs(samples)).toBeGreaterThanOrEqual(20);
+  });
+
+  test('fades to zero in its last millisecond', () => {
+    expect(getPeak(samples.subarray(-SAMPLE_RATE / 1000))).toBeLessThan(0.0005);
+  });
+
+  test('is within 3 dB of -23 dBFS', () => {
+    expect(Math.abs(getLoudnessDb(samples) + 23)).toBeLessThanOrEqual(3);
+  });
+
+  test('leaves headroom for six voices', () => {
+    expect(6 * getPeak(samples)).toBeLessThan(1);
+  });
+});

@@ -1,0 +1,21 @@
+import { act, render } from '@testing-library/react-native';
+import { App } from '../src/App';
+import { createTestServices } from './createTestServices';
+import { buildRecords } from './factories';
+import { createMemoryStorage } from './memoryStorage';
+
+/**
+ * Launches the whole app, by default after First run and with `records` stored. Pass an earlier
+ * launch's `storage` to relaunch, and `services` to replace some of the test services.
+ */
+export async function renderApp({
+  records,
+  storage = createMemoryStorage(buildRecords(records)),
+  services: serviceOverrides,
+} = {}) {
+  const { services, phone } = createTestServices(storage);
+  Object.assign(services, serviceOverrides);
+  render(<App services={services} />);
+  await act(async () => {});
+  return { storage, services, phone };
+}
