@@ -1,5 +1,4 @@
 import { Bubble } from '../../components/art/Bubble';
-import { Cloud } from '../../components/art/Cloud';
 import {
   WHALE_ANCHORS,
   WhaleBody,
@@ -10,6 +9,7 @@ import {
 import { getParticleCount } from '../engine/motion.worklet';
 import { SceneBackground } from '../engine/SceneBackground';
 import { Sprite, SpritePool } from '../engine/Sprite';
+import { DriftingClouds } from '../shared/DriftingClouds';
 import { Droplets, getWhaleColor, Ring, SeaWave, Splash, Toy, WhaleMouth } from './art';
 import { BUBBLE_ART_RADIUS, MAX_BUBBLE_RADIUS, MAX_SMALL_BUBBLE_RADIUS } from './bubbles.worklet';
 import { WAVES } from './scenery.worklet';
@@ -19,7 +19,6 @@ const SKY_COLORS = ['#2A55BE', '#3577D4', '#4AA0E4', '#86D3F3'];
 const WAVE_OVERHANG = 110;
 const WAVE_DEPTH = 64;
 const DROPLET_COUNT = 10;
-const HIGH_CONTRAST_CLOUD = { color: '#000000', stroke: '#FFFFFF', strokeWidth: 6 };
 
 function WaveSprite({ index, sceneWidth, highContrast }) {
   const width = sceneWidth + WAVE_OVERHANG;
@@ -88,12 +87,7 @@ export function BubblesScene({ width, highContrast, motion }) {
   return (
     <>
       <SceneBackground colors={SKY_COLORS} highContrast={highContrast} />
-      <SpritePool
-        name="clouds"
-        width={190}
-        height={130}
-        renderArt={() => <Cloud {...(highContrast && HIGH_CONTRAST_CLOUD)} />}
-      />
+      <DriftingClouds highContrast={highContrast} />
       {backWave}
       <WhaleSprite highContrast={highContrast} />
       {middleWave}

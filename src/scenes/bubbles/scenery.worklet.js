@@ -10,8 +10,8 @@ export const WAVES = [
 ];
 
 const WAVE_SWAY = 16;
-const CLOUD_MARGIN = 110;
-const CLOUDS = [
+
+export const CLOUDS = [
   { relativeX: 0.12, relativeY: 0.11, scale: 0.72, opacity: 0.18, speed: 3 },
   { relativeX: 0.9, relativeY: 0.39, scale: 0.86, opacity: 0.24, speed: 4.5 },
   { relativeX: 0.08, relativeY: 0.7, scale: 0.74, opacity: 0.42, speed: 6 },
@@ -19,19 +19,6 @@ const CLOUDS = [
 
 export function createWaves() {
   return WAVES.map(wave => createSprite(wave));
-}
-
-export function createClouds({ width, height }) {
-  return CLOUDS.map(({ relativeX, relativeY, scale, opacity, speed }) =>
-    createSprite({
-      x: relativeX * width,
-      y: relativeY * height,
-      scaleX: scale,
-      scaleY: scale,
-      opacity,
-      speed,
-    }),
-  );
 }
 
 /** Returns the y at which a toy floats or dives. */
@@ -43,11 +30,4 @@ export function stepWave(state, wave) {
   const phase = state.timeS * wave.speed;
   wave.x = state.width / 2 + wave.offsetX + WAVE_SWAY * Math.sin(phase);
   wave.y = state.height - wave.level + 2.5 * Math.cos(1.7 * phase + wave.level);
-}
-
-export function stepCloud(state, cloud, deltaS) {
-  cloud.x += cloud.speed * deltaS;
-  if (cloud.x > state.width + CLOUD_MARGIN) {
-    cloud.x = -CLOUD_MARGIN;
-  }
 }

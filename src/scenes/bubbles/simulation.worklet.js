@@ -2,10 +2,11 @@
 
 import { getParticleCount } from '../engine/motion.worklet';
 import { createPool, createSprite, stepPool } from '../engine/sprites.worklet';
+import { createClouds, stepCloud } from '../shared/clouds.worklet';
 import { spawnBubble, stepBubble } from './bubbles.worklet';
 import { stepDroplets, stepRing, stepSplash } from './bursts.worklet';
 import { resolveCollisions } from './collisions.worklet';
-import { createClouds, createWaves, stepCloud, stepWave } from './scenery.worklet';
+import { CLOUDS, createWaves, stepWave } from './scenery.worklet';
 import { handleTouchDown, handleTouchMove, handleTouchUp } from './touches.worklet';
 import { insertToy, stepToy, TOY_KINDS, tryInsertToy } from './toys.worklet';
 import { blowAmbientBubbles, createWhale, stepWhale } from './whale.worklet';
@@ -23,7 +24,7 @@ function createState(state) {
   return {
     lastBubbleId: 0,
     sprites: {
-      clouds: createClouds(state),
+      clouds: createClouds(state, CLOUDS),
       waves: createWaves(),
       whale: [createWhale(state)],
       whaleTail: [createSprite()],
