@@ -9,6 +9,11 @@ export function saveSettings(changes) {
     dispatch(saveRecord('settings', { ...selectSettings(getState()), ...changes }));
 }
 
+/** Sets the default ceiling and resets Setup's slider to it. Returns whether it saved. */
+export function saveDefaultVolumeCeiling(ceiling) {
+  return saveSettings({ defaultVolumeCeiling: ceiling, lastVolumeCeiling: ceiling });
+}
+
 /** Shows `ageGroup` on Home in place of the suggestion. Returns whether it saved. */
 export function chooseAgeGroup(ageGroup) {
   return dispatch => {
