@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { FIXED_CONTROL_MAX_TEXT_SCALE } from '../constants/layout';
 import { useTheme } from '../context/ThemeContext';
 import { usePageLayout } from '../hooks/usePageLayout';
 import { AppText } from './AppText';
@@ -16,6 +17,7 @@ function Segment({ label, detail, isSelected, onPress }) {
             weight="bold"
             color={isSelected ? 'onPrimary' : 'textMuted'}
             className="text-center"
+            maxFontSizeMultiplier={FIXED_CONTROL_MAX_TEXT_SCALE}
           >
             {label}
           </AppText>
@@ -24,6 +26,7 @@ function Segment({ label, detail, isSelected, onPress }) {
               variant="caption"
               color={isSelected ? 'onPrimary' : 'textMuted'}
               className="text-center"
+              maxFontSizeMultiplier={FIXED_CONTROL_MAX_TEXT_SCALE}
             >
               {detail}
             </AppText>

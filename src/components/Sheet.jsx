@@ -19,11 +19,14 @@ const SLIDE_IN_ANIMATION = {
 
 const styles = StyleSheet.create({ panel: { flexShrink: 1, marginBottom: -2 } });
 
-/** A bottom sheet that is open while mounted. It covers toasts, so errors belong in `children`. */
-export function Sheet({ title, subtitle, badge, onClose, children }) {
+/**
+ * A bottom sheet that is open while mounted. `children` scroll above the optional fixed `footer`.
+ * It covers toasts, so errors belong inside it.
+ */
+export function Sheet({ title, subtitle, badge, footer, onClose, children }) {
   const { t } = useTranslation();
   const { controlStyle, reduceMotion } = useTheme();
-  const { contentWidth, paddingTop, paddingBottom } = usePageLayout();
+  const { contentWidth, paddingTop, paddingBottom, isVeryNarrow } = usePageLayout();
   const width = contentWidth + 2 * PAGE_MARGIN;
 
   return (
@@ -46,11 +49,11 @@ export function Sheet({ title, subtitle, badge, onClose, children }) {
           <Animated.View style={[styles.panel, { width }, !reduceMotion && SLIDE_IN_ANIMATION]}>
             <View
               className="shrink rounded-t-[28px] bg-card"
-              style={controlStyle}
+              style={[controlStyle, { paddingBottom }]}
               onAccessibilityEscape={onClose}
             >
               <View className="flex-row items-center gap-3 px-5 pb-3 pt-6">
-                {badge}
+                {!isVeryNarrow && badge}
                 <View className="flex-1">
                   <AppText role="heading" variant="heading">
                     {title}
@@ -63,12 +66,8 @@ export function Sheet({ title, subtitle, badge, onClose, children }) {
                 </View>
                 <IconButton icon={faXmark} label={t('common.close')} onPress={onClose} />
               </View>
-              <ScrollView
-                contentContainerClassName="gap-4 px-5 pt-1"
-                contentContainerStyle={{ paddingBottom }}
-              >
-                {children}
-              </ScrollView>
+              <ScrollView contentContainerClassName="gap-4 px-5 pt-1">{children}</ScrollView>
+              {footer && <View className="gap-2 px-5 pt-4">{footer}</View>}
             </View>
           </Animated.View>
         </View>

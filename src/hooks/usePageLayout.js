@@ -7,6 +7,9 @@ const MIN_VERTICAL_PADDING = 16;
 const SAFE_AREA_GAP = 6;
 const SHORT_WINDOW_HEIGHT = 700;
 const NARROW_CONTENT_WIDTH = 310;
+const VERY_NARROW_CONTENT_WIDTH = 225;
+const EMPTY_ART_SIZE = 152;
+const SHORT_EMPTY_ART_SIZE = 104;
 
 /** Returns the paddings that centre a page of at most `maxWidth` inside the safe area. */
 export function usePageLayout(maxWidth = MAX_CONTENT_WIDTH) {
@@ -17,6 +20,9 @@ export function usePageLayout(maxWidth = MAX_CONTENT_WIDTH) {
   const sideMargin = Math.max(insets.left, insets.right) + PAGE_MARGIN;
   const contentWidth = Math.min(width - 2 * sideMargin, maxWidth);
   const paddingBottom = Math.max(insets.bottom + SAFE_AREA_GAP, MIN_VERTICAL_PADDING);
+  const isShort = height - insets.top - insets.bottom < SHORT_WINDOW_HEIGHT;
+  // Large text needs the stacked layouts of a small phone.
+  const textRelativeWidth = contentWidth / (fontScale * textScale);
 
   return {
     contentWidth,
@@ -24,8 +30,9 @@ export function usePageLayout(maxWidth = MAX_CONTENT_WIDTH) {
     paddingTop: Math.max(insets.top + SAFE_AREA_GAP, MIN_VERTICAL_PADDING),
     paddingBottom,
     tabBarClearance: paddingBottom + TAB_BAR_HEIGHT + MIN_VERTICAL_PADDING,
-    isShort: height - insets.top - insets.bottom < SHORT_WINDOW_HEIGHT,
-    // Relative to the text size: large text needs the stacked layouts of a small phone.
-    isNarrow: contentWidth / (fontScale * textScale) < NARROW_CONTENT_WIDTH,
+    emptyArtSize: isShort ? SHORT_EMPTY_ART_SIZE : EMPTY_ART_SIZE,
+    isShort,
+    isNarrow: textRelativeWidth < NARROW_CONTENT_WIDTH,
+    isVeryNarrow: textRelativeWidth < VERY_NARROW_CONTENT_WIDTH,
   };
 }

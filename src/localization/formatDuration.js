@@ -1,6 +1,14 @@
 import { MINUTE_MS, SECOND_MS } from '../domain/time';
 import { i18n } from './i18n';
 
+const HOUR_MIN = 60;
+const DAY_MIN = 24 * HOUR_MIN;
+const WHOLE_HOURS_FROM_MIN = 10 * HOUR_MIN;
+
+function isUnderOneMinute(durationMs) {
+  return durationMs > 0 && durationMs < MINUTE_MS;
+}
+
 function splitSeconds(totalSeconds) {
   return { minutes: Math.floor(totalSeconds / 60), seconds: totalSeconds % 60 };
 }
@@ -25,7 +33,7 @@ export function formatCountdown(remainingMs) {
 
 /** Returns the rounded minutes without a unit: "0", "<1" or "12". */
 export function formatMinuteCount(durationMs) {
-  if (durationMs > 0 && durationMs < MINUTE_MS) {
+  if (isUnderOneMinute(durationMs)) {
     return i18n.t('duration.underOneMinute');
   }
   return String(Math.round(durationMs / MINUTE_MS));
@@ -34,4 +42,34 @@ export function formatMinuteCount(durationMs) {
 /** Returns "0 min", "<1 min" or "12 min". */
 export function formatMinutes(durationMs) {
   return i18n.t('duration.minutesShort', { minutes: formatMinuteCount(durationMs) });
+}
+
+/** Returns "less than a minute" or "12 minutes", for a screen reader. */
+export function formatSpokenMinutes(durationMs) {
+  if (isUnderOneMinute(durationMs)) {
+    return i18n.t('duration.underOneMinuteSpoken');
+  }
+  return i18n.t('duration.minutes', { count: Math.round(durationMs / MINUTE_MS) });
+}
+
+/** Returns "<1 min", "50 min" or "180 min". */
+export function formatNapDuration(durationMin) {
+  const minutes = durationMin < 1 ? i18n.t('duration.underOneMinute') : durationMin;
+  return i18n.t('duration.minutesShort', { minutes });
+}
+
+/** Returns "45 min", "2 h 10 min", "14 h" or "3 days". */
+export function formatElapsedTime(elapsedMin) {
+  if (elapsedMin >= DAY_MIN) {
+    return i18n.t('duration.days', { count: Math.floor(elapsedMin / DAY_MIN) });
+  }
+  const hours = Math.floor(elapsedMin / HOUR_MIN);
+  const minutes = elapsedMin % HOUR_MIN;
+  if (hours === 0) {
+    return i18n.t('duration.minutesShort', { minutes });
+  }
+  if (minutes === 0 || elapsedMin >= WHOLE_HOURS_FROM_MIN) {
+    return i18n.t('duration.hoursShort', { hours });
+  }
+  return i18n.t('duration.hoursAndMinutes', { hours, minutes });
 }

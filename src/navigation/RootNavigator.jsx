@@ -4,13 +4,20 @@ import { useSelector } from 'react-redux';
 import { ToastHost } from '../components/toast/ToastHost';
 import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
+import { MilestoneEditorScreen } from '../screens/careLog/MilestoneEditorScreen';
 import { CorruptDataSheet } from '../screens/errors/CorruptDataSheet';
 import { FirstRunScreen } from '../screens/firstRun/FirstRunScreen';
-import { HomeScreen } from '../screens/home/HomeScreen';
+import { PinningHelpScreen } from '../screens/pinningHelp/PinningHelpScreen';
 import { PlayScreen } from '../screens/session/PlayScreen';
 import { SessionSetupScreen } from '../screens/session/SessionSetupScreen';
 import { SessionSummaryScreen } from '../screens/session/SessionSummaryScreen';
+import { ChangePinScreen } from '../screens/settings/ChangePinScreen';
+import { DefaultTimerScreen } from '../screens/settings/DefaultTimerScreen';
+import { DefaultVolumeScreen } from '../screens/settings/DefaultVolumeScreen';
+import { EditChildScreen } from '../screens/settings/EditChildScreen';
+import { EraseDataScreen } from '../screens/settings/EraseDataScreen';
 import { selectAppPhase } from '../store/appPhase';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
@@ -20,8 +27,15 @@ const SCREENS_BY_PHASE = {
   locked: { Play: PlayScreen },
   summary: { SessionSummary: SessionSummaryScreen },
   parent: {
-    Home: HomeScreen,
+    Tabs: TabNavigator,
     SessionSetup: SessionSetupScreen,
+    PinningHelp: PinningHelpScreen,
+    MilestoneEditor: MilestoneEditorScreen,
+    EditChild: EditChildScreen,
+    DefaultVolume: DefaultVolumeScreen,
+    DefaultTimer: DefaultTimerScreen,
+    ChangePin: ChangePinScreen,
+    EraseData: EraseDataScreen,
   },
 };
 

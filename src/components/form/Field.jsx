@@ -3,11 +3,14 @@ import { AppText } from '../AppText';
 import { ErrorText } from '../ErrorText';
 import { SectionLabel } from '../SectionLabel';
 
-/** Puts `label` above an input, and its `error` or else its `hint` below. */
-export function Field({ label, hint, error, children }) {
+/** Puts `label` and the optional `counter` above an input, and its `error` or else its `hint` below. */
+export function Field({ label, counter, hint, error, children }) {
   return (
     <View className="gap-2">
-      <SectionLabel>{label}</SectionLabel>
+      <View className="flex-row flex-wrap justify-between">
+        <SectionLabel>{label}</SectionLabel>
+        {counter && <SectionLabel color={error ? 'danger' : 'textMuted'}>{counter}</SectionLabel>}
+      </View>
       {children}
       {error && <ErrorText message={error} className="px-1" />}
       {!error && hint && (

@@ -26,7 +26,7 @@ export function PickerBox({ mode, label, value, valueText, hasError, onChange })
     >
       <FieldBox hasError={hasError}>
         <View className="flex-row items-center gap-2 px-4 py-3">
-          <AppText color={value ? 'text' : 'textMuted'} className="flex-1">
+          <AppText color={value ? 'text' : 'textMuted'} className="shrink grow">
             {valueText}
           </AppText>
           <Icon icon={ICONS[mode]} size={17} color="textMuted" />

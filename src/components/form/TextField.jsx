@@ -1,9 +1,9 @@
 import { Field } from './Field';
 import { TextBox } from './TextBox';
 
-export function TextField({ label, hint, error, ...inputProps }) {
+export function TextField({ label, counter, hint, error, ...inputProps }) {
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} counter={counter} hint={hint} error={error}>
       <TextBox label={label} hasError={Boolean(error)} {...inputProps} />
     </Field>
   );

@@ -6,6 +6,7 @@ export function showToast(message, onUndo) {
   Toast.show({ type: 'success', text1: message, props: { onUndo } });
 }
 
-export function showSaveFailedToast() {
-  Toast.show({ type: 'error', text1: i18n.t('common.saveFailed') });
+/** Shows "Could not save". After a failed Undo, pass `onUndo` to offer it again. */
+export function showSaveFailedToast(onUndo) {
+  Toast.show({ type: 'error', text1: i18n.t('common.saveFailed'), props: { onUndo } });
 }

@@ -8,6 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import { usePageLayout } from '../../hooks/usePageLayout';
 import { chooseAgeGroup, selectAgeGroup } from '../../store/settings';
 import { HomeHeader } from './components/HomeHeader';
+import { QuickBar } from './components/QuickBar';
 import { TileGrid } from './components/TileGrid';
 
 const MAX_HOME_WIDTH = 860;
@@ -34,6 +35,7 @@ export function HomeScreen() {
   return (
     <TabPage maxWidth={MAX_HOME_WIDTH}>
       <HomeHeader now={now} />
+      <QuickBar />
       <SegmentedControl options={groupOptions} value={ageGroup} onChange={changeAgeGroup} />
       <TileGrid ageGroup={ageGroup} width={contentWidth} />
     </TabPage>

@@ -1,11 +1,11 @@
 import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorText } from '../../components/ErrorText';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PinPad } from '../../components/pinPad/PinPad';
+import { SaveFailedText } from '../../components/SaveFailedText';
 import { StepHeader } from '../../components/StepHeader';
 import { useServices } from '../../context/ServicesContext';
 
@@ -47,7 +47,7 @@ export function NewPinSteps({ title, onBack, onConfirmed }) {
       }
       footer={
         <>
-          {hasSaveFailed && <ErrorText message={t('common.saveFailed')} className="text-center" />}
+          {hasSaveFailed && <SaveFailedText />}
           <Notice
             color="feed"
             art={<Icon icon={faKey} size={20} color="feed" />}

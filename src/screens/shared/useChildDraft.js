@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { validateChild } from '../../domain/childProfile';
 import { useNow } from '../../hooks/useNow';
 import { selectChildProfile } from '../../store/recordsSlice';
@@ -8,9 +8,12 @@ import { selectChildProfile } from '../../store/recordsSlice';
 export function useChildDraft() {
   const profile = useSelector(selectChildProfile);
   const now = useNow();
-  const [child, setChild] = useState({
-    name: profile?.name ?? '',
-    birthday: profile?.birthday ?? null,
-  });
-  return { child, setChild, validation: validateChild(child, now) };
+  const storedChild = { name: profile?.name ?? '', birthday: profile?.birthday ?? null };
+  const [child, setChild] = useState(storedChild);
+  return {
+    child,
+    setChild,
+    hasChanges: !shallowEqual(child, storedChild),
+    validation: validateChild(child, now),
+  };
 }

@@ -17,7 +17,7 @@ export function HomeHeader({ now }) {
   const profile = useSelector(selectChildProfile);
   const helpButtonProps = {
     icon: faThumbtack,
-    label: t('home.pinningHelp'),
+    label: t('pinningHelp.title'),
     onPress: () => navigation.navigate('PinningHelp'),
   };
 

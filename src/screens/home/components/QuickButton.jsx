@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { useTheme } from '../../../context/ThemeContext';
+import { isOpenNap } from '../../../domain/careEvents';
+import { usePageLayout } from '../../../hooks/usePageLayout';
+import { formatCareStatus } from '../../../localization/formatCareStatus';
+import { CARE_ICONS } from '../../shared/careIcons';
+
+// Nap is wider, so that "Woke 2 h 10 min ago" fits on one line.
+const FLEX_BY_TYPE = { feed: 1, diaper: 1, nap: 1.38 };
+
+export function QuickButton({ type, latestEvent, now, onPress }) {
+  const { t } = useTranslation();
+  const { colors, controlStyle } = useTheme();
+  const { isNarrow, isVeryNarrow } = usePageLayout();
+  const isNapping = latestEvent !== undefined && isOpenNap(latestEvent);
+  const color = isNapping ? 'onPrimary' : type;
+  const isIconAbove = isNarrow && !isVeryNarrow;
+
+  return (
+    <Touchable
+      className="min-h-16 items-center gap-0.5 rounded-[20px] px-1.5 py-3"
+      style={[
+        { backgroundColor: isNapping ? colors.nap : colors[`${type}Tint`] },
+        !isVeryNarrow && { flex: isNarrow ? FLEX_BY_TYPE.feed : FLEX_BY_TYPE[type] },
+        controlStyle,
+      ]}
+      onPress={onPress}
+    >
+      <View className={`items-center gap-x-1.5 gap-y-0.5 ${isIconAbove ? 'flex-col' : 'flex-row'}`}>
+        <Icon icon={CARE_ICONS[type]} size={20} color={color} />
+        <AppText weight="bold" color={color}>
+          {isNapping ? t('care.endNap') : t(`care.types.${type}`)}
+        </AppText>
+      </View>
+      <AppText variant="small" weight="medium" color={color} className="text-center">
+        {latestEvent ? formatCareStatus(latestEvent, now) : t('care.tapToLog')}
+      </AppText>
+    </Touchable>
+  );
+}

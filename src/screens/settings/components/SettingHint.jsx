@@ -1,0 +1,13 @@
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { Icon } from '../../../components/Icon';
+import { Notice } from '../../../components/Notice';
+
+export function SettingHint({ message }) {
+  return (
+    <Notice
+      color="primary"
+      art={<Icon icon={faCircleInfo} size={20} color="primary" />}
+      message={message}
+    />
+  );
+}
