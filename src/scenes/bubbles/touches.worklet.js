@@ -1,6 +1,6 @@
 'worklet';
 
-import { getDistance, lerp } from '../engine/math.worklet';
+import { advanceAlongPath, getDistance } from '../engine/math.worklet';
 import { getRandom, getRandomIndex } from '../engine/random.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
 import {
@@ -21,8 +21,14 @@ export const STREAM_NOTES = ['C6', 'D6', 'E6'];
 const BLOWN_RADIUS = 35;
 const DRAG_THRESHOLD = 30;
 const STREAM_SPACING = 34;
+const SWEEP_SPACING = 12;
 
-function popBubble(state, bubble) {
+/** Pops the topmost bubble at `point`, and returns whether there was one. */
+function popBubbleAt(state, point) {
+  const bubble = findBubbleAt(state, point);
+  if (!bubble) {
+    return false;
+  }
   bubble.isActive = false;
   spawnBurst(state, bubble);
   const noteIndex = Math.round((bubble.radius / MAX_BUBBLE_RADIUS) * (POP_NOTES.length - 1));
@@ -33,6 +39,7 @@ function popBubble(state, bubble) {
     releaseToy(toy);
     requestSound(state, toy.kind);
   }
+  return true;
 }
 
 function blowBubble(state, pointer) {
@@ -45,7 +52,6 @@ function blowBubble(state, pointer) {
     targetRadius: MAX_BUBBLE_RADIUS,
   });
   pointer.bubbleId = bubble.id;
-  pointer.lastBlowPoint = { x, y };
   requestSound(state, `blow${BLOW_NOTES[getRandomIndex(state, BLOW_NOTES.length)]}`);
 }
 
@@ -62,34 +68,25 @@ function releaseBubble(state, pointer) {
   }
 }
 
-function blowStream(state, pointer) {
-  const spacing = STREAM_SPACING / state.motion.particleScale;
-  const point = pointer.lastBlowPoint;
-  for (let distance = getDistance(point, pointer); distance >= spacing; distance -= spacing) {
-    point.x = lerp(point.x, pointer.x, spacing / distance);
-    point.y = lerp(point.y, pointer.y, spacing / distance);
-    spawnBubble(state, {
-      x: point.x,
-      y: point.y,
-      radius: getRandom(state, 11, 23),
-      velocityX: getRandom(state, -45, 45),
-      velocityY: getRandom(state, -50, 30),
-    });
-    const noteIndex = state.lastBubbleId % (2 * STREAM_NOTES.length);
-    if (noteIndex % 2 === 0) {
-      requestSound(state, `stream${STREAM_NOTES[noteIndex / 2]}`);
-    }
+function blowStreamBubble(state, { x, y }) {
+  spawnBubble(state, {
+    x,
+    y,
+    radius: getRandom(state, 11, 23),
+    velocityX: getRandom(state, -45, 45),
+    velocityY: getRandom(state, -50, 30),
+  });
+  if (state.lastBubbleId % 2 === 0) {
+    requestSound(state, `stream${STREAM_NOTES[getRandomIndex(state, STREAM_NOTES.length)]}`);
   }
 }
 
 export function handleTouchDown(state, pointer) {
-  const bubble = findBubbleAt(state, pointer);
-  if (bubble) {
+  pointer.pathPoint = { x: pointer.x, y: pointer.y };
+  if (popBubbleAt(state, pointer)) {
     pointer.mode = 'popping';
-    popBubble(state, bubble);
   } else if (isOnWhale(state, pointer)) {
     pointer.mode = 'streaming';
-    pointer.lastBlowPoint = { x: pointer.x, y: pointer.y };
     touchWhale(state);
   } else {
     pointer.mode = 'inflating';
@@ -98,17 +95,15 @@ export function handleTouchDown(state, pointer) {
 }
 
 export function handleTouchMove(state, pointer) {
-  if (pointer.mode === 'popping') {
-    const bubble = findBubbleAt(state, pointer);
-    if (bubble) {
-      popBubble(state, bubble);
-    }
-  } else if (pointer.mode === 'streaming') {
-    blowStream(state, pointer);
-  } else if (getDistance(pointer.lastBlowPoint, pointer) > DRAG_THRESHOLD) {
+  if (pointer.mode === 'inflating' && getDistance(pointer.pathPoint, pointer) > DRAG_THRESHOLD) {
     releaseBubble(state, pointer);
     pointer.mode = 'streaming';
-    blowStream(state, pointer);
+  }
+  if (pointer.mode === 'popping') {
+    advanceAlongPath(pointer.pathPoint, pointer, SWEEP_SPACING, point => popBubbleAt(state, point));
+  } else if (pointer.mode === 'streaming') {
+    const spacing = STREAM_SPACING / state.motion.particleScale;
+    advanceAlongPath(pointer.pathPoint, pointer, spacing, point => blowStreamBubble(state, point));
   }
 }
 

@@ -16,6 +16,15 @@ export function getDistance(first, second) {
   return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
+/** Moves `point` toward `target` in whole steps of `spacing`, and calls `visitPoint` after each. */
+export function advanceAlongPath(point, target, spacing, visitPoint) {
+  for (let distance = getDistance(point, target); distance >= spacing; distance -= spacing) {
+    point.x = lerp(point.x, target.x, spacing / distance);
+    point.y = lerp(point.y, target.y, spacing / distance);
+    visitPoint(point);
+  }
+}
+
 /** Returns `value` moved toward `target`. The gap shrinks by a factor of e every 1 / `rate` seconds. */
 export function approachTarget(value, target, rate, deltaS) {
   return target + (value - target) * Math.exp(-rate * deltaS);
