@@ -1,0 +1,115 @@
+'worklet';
+
+import { clamp, getBlinkScale, lerp } from '../engine/math.worklet';
+import { createSprite, setSquashedScale } from '../engine/sprites.worklet';
+import { createSpring, stepSpring } from '../shared/springs.worklet';
+import { BOUNCE_S, FRIEND_KINDS, isLaughing } from './turns.worklet';
+
+export const FRIEND_SCALE = 1.35;
+
+const SHOWING_Y = -48;
+const HIDDEN_Y = 44;
+/** Small enough for the bunny's ears to fit behind the centre cloud. */
+const HIDDEN_SCALE = 0.38;
+const PEEK = { startS: 0.4, endS: 2.1, rise: 0.59 };
+const COVER_EYES_S = 0.55;
+const CHEER_S = 0.6;
+const BOUNCE_HEIGHT = 34;
+/** In radians, outward from straight up. */
+const ARM_ANGLES = { covering: -0.24, waving: 0.88, cheering: 0.76, resting: 2.72 };
+const ARM_SPRING = { frequencyHz: 1.8, dampingRatio: 0.8 };
+
+export function createRig() {
+  return {
+    rise: createSpring(1, { frequencyHz: 0.95, dampingRatio: 0.64 }),
+    squash: createSpring(0, { frequencyHz: 3, dampingRatio: 0.4 }),
+    laugh: createSpring(0, { frequencyHz: 3.5, dampingRatio: 0.9 }),
+    earDroop: createSpring(0, { frequencyHz: 2.2, dampingRatio: 0.35 }),
+    leftArm: createSpring(ARM_ANGLES.resting, ARM_SPRING),
+    rightArm: createSpring(ARM_ANGLES.waving, ARM_SPRING),
+  };
+}
+
+/** Returns a pool with a sprite for each friend. */
+export function createFriendPool() {
+  return FRIEND_KINDS.map(() => createSprite());
+}
+
+/** Returns whether the clouds are apart, with the friend between them. */
+export function isRevealed({ phase, phaseAgeS }) {
+  return phase === 'hiding' ? phaseAgeS < COVER_EYES_S : phase !== 'hidden';
+}
+
+function isPeeking({ phase, phaseAgeS }) {
+  return phase === 'hidden' && phaseAgeS > PEEK.startS && phaseAgeS < PEEK.endS;
+}
+
+function getTargetRise(turn) {
+  if (isRevealed(turn)) {
+    return 1;
+  }
+  return isPeeking(turn) ? PEEK.rise : 0;
+}
+
+/** Returns the height of the current bounce, from 0 to 1. */
+function getBounceLift(turn) {
+  const progress = Math.min(turn.bounceAgeS / BOUNCE_S, 1);
+  return 4 * progress * (1 - progress);
+}
+
+function poseBody({ turn, rig, sprites, timeS }, deltaS) {
+  const friend = sprites.friends[turn.friendIndex];
+  const rise = stepSpring(rig.rise, getTargetRise(turn), deltaS);
+  const lift = getBounceLift(turn);
+  const isLanding = Math.abs(turn.bounceAgeS - BOUNCE_S) < 0.1;
+  const squash = stepSpring(rig.squash, isLanding ? 0.07 : -0.06 * lift, deltaS);
+  friend.y = lerp(HIDDEN_Y, SHOWING_Y, rise) - BOUNCE_HEIGHT * lift + 2.5 * Math.sin(1.6 * timeS);
+  setSquashedScale(friend, lerp(HIDDEN_SCALE, FRIEND_SCALE, rise), squash);
+}
+
+function poseHead({ turn, rig, sprites, timeS }, deltaS) {
+  const index = turn.friendIndex;
+  const wiggle = isPeeking(turn) ? 0.14 * Math.sin(9 * timeS) : 0.04 * Math.sin(2.1 * timeS);
+  const earDroop = stepSpring(rig.earDroop, wiggle + 0.22 * getBounceLift(turn), deltaS);
+  sprites.heads[index].rotation = 0.06 * Math.sin(1.5 * timeS) * clamp(rig.leftArm.value, 0, 1);
+  sprites.leftEars[index].rotation = -earDroop;
+  sprites.rightEars[index].rotation = earDroop;
+}
+
+function poseFace({ turn, rig, sprites, timeS }, deltaS) {
+  const index = turn.friendIndex;
+  const laugh = stepSpring(rig.laugh, isLaughing(turn) ? 1 : 0, deltaS);
+  const areEyesOpen = laugh < 0.5;
+  sprites.openEyes[index].isActive = areEyesOpen;
+  sprites.openEyes[index].scaleY = getBlinkScale(timeS, 2.9) * (1 - 1.4 * laugh);
+  sprites.laughingEyes[index].isActive = !areEyesOpen;
+  sprites.laughingEyes[index].scaleY = laugh;
+  sprites.mouths[index].scaleX = lerp(0.8, 1, laugh);
+  sprites.mouths[index].scaleY = lerp(0.65, 1, laugh);
+}
+
+function getTargetArmAngle(turn, showingAngle) {
+  if (turn.phase !== 'showing') {
+    return ARM_ANGLES.covering;
+  }
+  const isCheering = isLaughing(turn) || turn.phaseAgeS < CHEER_S;
+  return isCheering ? ARM_ANGLES.cheering : showingAngle;
+}
+
+function poseArms({ turn, rig, sprites, timeS }, deltaS) {
+  const wavingAngle = ARM_ANGLES.waving + 0.3 * Math.sin(6.5 * timeS);
+  const leftAngle = getTargetArmAngle(turn, ARM_ANGLES.resting);
+  const rightAngle = getTargetArmAngle(turn, wavingAngle);
+  sprites.leftArms[turn.friendIndex].rotation = -stepSpring(rig.leftArm, leftAngle, deltaS);
+  sprites.rightArms[turn.friendIndex].rotation = stepSpring(rig.rightArm, rightAngle, deltaS);
+}
+
+export function stepFriends(state, deltaS) {
+  state.sprites.friends.forEach((friend, index) => {
+    friend.isActive = index === state.turn.friendIndex;
+  });
+  poseBody(state, deltaS);
+  poseArms(state, deltaS);
+  poseHead(state, deltaS);
+  poseFace(state, deltaS);
+}

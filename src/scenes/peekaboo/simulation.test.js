@@ -1,0 +1,184 @@
+import { createSceneDriver, FRAME_MS } from '../../../test/sceneDriver';
+import { simulation } from './simulation.worklet';
+import { FRIEND_KINDS } from './turns.worklet';
+
+const SKY_POINT = { x: 80, y: 720 };
+
+function createDriver() {
+  return createSceneDriver(simulation);
+}
+
+/** Returns a driver after the bear's turn, with the bunny behind closed clouds. */
+function createHiddenDriver() {
+  const driver = createDriver();
+  driver.advance(6000);
+  return driver;
+}
+
+function tapSky(driver) {
+  driver.press(SKY_POINT);
+  driver.release();
+}
+
+function getFriendKind({ state }) {
+  return FRIEND_KINDS[state.sprites.friends.findIndex(friend => friend.isActive)];
+}
+
+function getCloudDistance({ state }) {
+  const [leftCloud, rightCloud] = state.sprites.sideClouds;
+  return rightCloud.x - leftCloud.x;
+}
+
+function isBearInAir({ state }) {
+  return state.sprites.friends[0].y < -68;
+}
+
+/** Returns the result of `getValue` in each frame of `durationMs`, without consecutive repeats. */
+function recordChanges(driver, durationMs, getValue) {
+  const values = Array.from({ length: Math.round(durationMs / FRAME_MS) }, () => {
+    driver.advance(FRAME_MS);
+    return getValue(driver);
+  });
+  return values.filter((value, index) => value !== values[index - 1]);
+}
+
+function recordChangesUnderTaps(driver, durationMs, getValue) {
+  return recordChanges(driver, durationMs, () => {
+    tapSky(driver);
+    return getValue(driver);
+  });
+}
+
+describe('without a touch', () => {
+  test('three friends take turns', () => {
+    expect(recordChanges(createDriver(), 30_000, getFriendKind)).toEqual([
+      'bear',
+      'bunny',
+      'panda',
+      'bear',
+    ]);
+  });
+
+  test('the clouds close and part again', () => {
+    const areApart = driver => getCloudDistance(driver) > 250;
+
+    expect(recordChanges(createDriver(), 10_000, areApart)).toEqual([true, false, true]);
+  });
+
+  test('a friend waves', () => {
+    const isArmOut = ({ state }) => state.sprites.rightArms[0].rotation > 1;
+
+    expect(recordChanges(createDriver(), 2000, isArmOut)).toEqual([
+      false,
+      true,
+      false,
+      true,
+      false,
+    ]);
+  });
+
+  test('a friend blinks', () => {
+    const areEyesOpen = ({ state }) => state.sprites.openEyes[0].scaleY > 0.5;
+
+    expect(recordChanges(createDriver(), 3200, areEyesOpen)).toEqual([true, false, true]);
+  });
+
+  test('the next friend takes over only when it is small enough to be out of sight', () => {
+    const getBunnyScale = driver =>
+      getFriendKind(driver) === 'bunny' && driver.state.sprites.friends[1].scaleY;
+
+    const [, firstScale] = recordChanges(createDriver(), 6000, getBunnyScale);
+
+    expect(firstScale).toBeLessThan(0.4);
+  });
+});
+
+describe('a touch while the friend is hidden', () => {
+  test('parts the clouds within 0.5 s', () => {
+    const driver = createHiddenDriver();
+
+    tapSky(driver);
+    driver.advance(500);
+
+    expect(getCloudDistance(driver)).toBeGreaterThan(300);
+  });
+
+  test("plays that friend's chime once", () => {
+    const driver = createHiddenDriver();
+
+    tapSky(driver);
+
+    expect(recordChanges(driver, 1000, driver.takeSounds).flat()).toEqual(['bunnyChime']);
+  });
+});
+
+describe('a touch while the friend is showing', () => {
+  test('bounces the friend once', () => {
+    const driver = createDriver();
+
+    tapSky(driver);
+
+    expect(recordChanges(driver, 2000, isBearInAir)).toEqual([false, true, false]);
+  });
+
+  test("plays that friend's giggle", () => {
+    const driver = createDriver();
+
+    tapSky(driver);
+
+    expect(driver.takeSounds()).toEqual(['bearGiggle']);
+  });
+});
+
+test('a touch while a friend is hiding reveals the next without a pause', () => {
+  const driver = createDriver();
+  driver.advance(4300);
+
+  tapSky(driver);
+  driver.advance(1200);
+
+  expect(driver.state.turn).toMatchObject({ friendIndex: 1, phase: 'showing' });
+});
+
+describe('a tap in every frame', () => {
+  test('bounces the friend twice a second', () => {
+    const changes = recordChangesUnderTaps(createDriver(), 3000, isBearInAir);
+
+    expect(changes.filter(Boolean)).toHaveLength(6);
+  });
+
+  test('still gives each friend a turn', () => {
+    expect(recordChangesUnderTaps(createDriver(), 25_000, getFriendKind)).toEqual([
+      'bear',
+      'bunny',
+      'panda',
+    ]);
+  });
+});
+
+test('a touch makes a puff under the finger', () => {
+  const driver = createDriver();
+
+  tapSky(driver);
+
+  expect(driver.getActiveSprites('puffs')).toMatchObject([{ originX: 80, originY: 720 }]);
+});
+
+test('a drag leaves stars', () => {
+  const driver = createDriver();
+  driver.press(SKY_POINT);
+
+  driver.move({ x: 280, y: 720 });
+
+  expect(driver.getActiveSprites('stars')).toHaveLength(5);
+});
+
+test('a touch on the sun swells it', () => {
+  const driver = createDriver();
+  const [sun] = driver.state.sprites.sun;
+
+  driver.press({ x: sun.x, y: sun.y });
+  driver.advance(400);
+
+  expect(sun.scaleX).toBeGreaterThan(1.1);
+});
