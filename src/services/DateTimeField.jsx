@@ -10,7 +10,7 @@ import { useTheme } from '../context/ThemeContext';
 
 function IosPickerSheet({ title, pickerOptions, onChange, onClose }) {
   const { t } = useTranslation();
-  const { highContrast } = useTheme();
+  const { colors, highContrast } = useTheme();
   const [pickedDate, setPickedDate] = useState(pickerOptions.value);
 
   function handleDone() {
@@ -25,6 +25,7 @@ function IosPickerSheet({ title, pickerOptions, onChange, onClose }) {
           {...pickerOptions}
           value={pickedDate}
           display="spinner"
+          textColor={colors.text}
           themeVariant={highContrast ? 'dark' : 'light'}
           onValueChange={(_event, date) => setPickedDate(date)}
         />

@@ -1,19 +1,16 @@
-// Importing the library throws if its native module is missing, so it loads inside the calls
-// that the audio player guards.
-function loadAudioApi() {
-  return require('react-native-audio-api');
-}
+import { AudioContext, AudioManager } from 'react-native-audio-api';
 
 export const audio = {
   createContext() {
-    const { AudioContext, AudioManager } = loadAudioApi();
+    // 'ambient' obeys the silent switch and mixes with other apps' audio.
     AudioManager.setAudioSessionOptions({ iosCategory: 'ambient', iosMode: 'default' });
     return new AudioContext();
   },
 
   subscribeToInterruptions(listener) {
-    const { AudioManager } = loadAudioApi();
-    AudioManager.observeAudioInterruptions(true);
+    // Android reports interruptions only to an app that requests audio focus. The default
+    // request, 'gain', would stop another app's audio permanently.
+    AudioManager.observeAudioInterruptions('gainTransientMayDuck');
     const subscription = AudioManager.addSystemEventListener('interruption', event =>
       listener(event.type === 'began'),
     );
