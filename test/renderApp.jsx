@@ -4,6 +4,15 @@ import { createTestServices } from './createTestServices';
 import { buildRecords } from './factories';
 import { createMemoryStorage } from './memoryStorage';
 
+const FRAME_INTERVAL_MS = 100;
+
+// Screen tests skip whole seconds of play, and each frame of a scene costs milliseconds in Jest.
+function lowerFrameRate() {
+  global.requestAnimationFrame = callback =>
+    setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS);
+  global.cancelAnimationFrame = timeoutId => clearTimeout(timeoutId);
+}
+
 /**
  * Launches the whole app, by default after First run and with `records` stored. Pass an earlier
  * launch's `storage` to relaunch, and `services` to replace some of the test services.
@@ -15,6 +24,7 @@ export async function renderApp({
 } = {}) {
   const { services, phone } = createTestServices(storage);
   Object.assign(services, serviceOverrides);
+  lowerFrameRate();
   render(<App services={services} />);
   await act(async () => {});
   return { storage, services, phone };

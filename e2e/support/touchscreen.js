@@ -1,3 +1,15 @@
+import { getRandom } from '../../src/scenes/engine/random.worklet';
+
+/** Returns `count` touches anywhere on `page`. `random` is `{ seed }`, and advances. */
+export function createRandomTouches(page, random, count) {
+  const { width, height } = page.viewportSize();
+  return Array.from({ length: count }, (_, id) => ({
+    id,
+    x: getRandom(random, 1, width - 1),
+    y: getRandom(random, 1, height - 1),
+  }));
+}
+
 /** Sends real multi-touch input to `page`. A touch is `{ id, x, y }`, in CSS pixels. */
 export async function createTouchscreen(page) {
   const client = await page.context().newCDPSession(page);

@@ -25,7 +25,7 @@ async function renderPlay({ minutes = 5, name, ...options } = {}) {
 function tapScene(touch = SKY_TOUCH) {
   sendTouches('down', [touch]);
   sendTouches('up', [touch]);
-  return advanceTime(50);
+  return advanceTime(200);
 }
 
 async function unlockPlay() {
@@ -230,7 +230,7 @@ describe.each(['createState', 'spawnAmbient', 'handleTouchDown'])(
       ];
       await renderPlay();
       await tapScene();
-      await advanceTime(3100);
+      await advanceTime(7000);
     });
 
     afterEach(() => spies.forEach(spy => spy.mockRestore()));
