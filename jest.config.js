@@ -12,21 +12,31 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
 ];
 
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch,
+    modulePathIgnorePatterns: ['<rootDir>/dist/'],
+    fakeTimers: { enableGlobally: true },
+    transform: {
+      '\\.(jsx?|tsx?)$': 'babel-jest',
+    },
+    transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      '\\.svg$': '<rootDir>/test/SvgAsset.jsx',
+      '^react-native-reanimated$': 'react-native-reanimated/src',
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.js'],
+  };
+}
+
 module.exports = {
-  preset: '@react-native/jest-preset',
-  haste: { defaultPlatform: 'android', platforms: ['android', 'ios', 'native'] },
-  resolver: 'react-native-reanimated/jest/resolver',
-  testMatch: ['**/*.test.{js,jsx}'],
-  modulePathIgnorePatterns: ['<rootDir>/dist/'],
   testTimeout: 60_000,
-  fakeTimers: { enableGlobally: true },
-  transform: {
-    '\\.(jsx?|tsx?)$': 'babel-jest',
-  },
-  transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
-  moduleNameMapper: {
-    '\\.svg$': '<rootDir>/test/SvgAsset.jsx',
-    '^react-native-reanimated$': 'react-native-reanimated/src',
-  },
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.js'],
+  projects: [
+    createProject('android', ['**/*.test.{js,jsx}']),
+    createProject('ios', ['<rootDir>/index.test.jsx']),
+  ],
 };
