@@ -1,8 +1,7 @@
 import { Text } from 'react-native';
+import { MAX_SYSTEM_TEXT_SCALE } from '../constants/layout';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../constants/tokens';
 import { useTheme } from '../context/ThemeContext';
-
-const MAX_SYSTEM_TEXT_SCALE = 2;
 
 /** `variant`, `weight` and `color` are token names. */
 export function AppText({ variant = 'body', weight, color = 'text', style, ...textProps }) {

@@ -5,13 +5,13 @@ import { usePageLayout } from '../hooks/usePageLayout';
 import { AppText } from './AppText';
 
 /** A tinted note with an optional bold `lead`. `color` is a token that has a `Tint` token. */
-export function Notice({ color, art, lead, message }) {
+export function Notice({ color, art, lead, message, maxTextScale = FIXED_CONTROL_MAX_TEXT_SCALE }) {
   const { colors, controlStyle } = useTheme();
   const { isShort } = usePageLayout();
   const textProps = {
     color,
     variant: isShort ? 'small' : 'callout',
-    maxFontSizeMultiplier: FIXED_CONTROL_MAX_TEXT_SCALE,
+    maxFontSizeMultiplier: maxTextScale,
   };
   return (
     <View

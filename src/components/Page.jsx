@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { usePageLayout } from '../hooks/usePageLayout';
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
@@ -6,6 +7,7 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
 /** A full screen whose `children` scroll between a fixed `header` and a fixed `footer`. */
 export function Page({ header, footer, children }) {
   const { paddingHorizontal, paddingTop, paddingBottom } = usePageLayout();
+  const { scrollRef, handleLayout } = useFocusedInputScroll();
   return (
     <View className="flex-1 bg-background">
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -13,6 +15,8 @@ export function Page({ header, footer, children }) {
           {header}
         </View>
         <ScrollView
+          ref={scrollRef}
+          onLayout={handleLayout}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="grow gap-3.5 pb-3 pt-2"
           contentContainerStyle={{ paddingHorizontal }}

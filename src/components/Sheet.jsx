@@ -26,7 +26,7 @@ const styles = StyleSheet.create({ panel: { flexShrink: 1, marginBottom: -2 } })
 export function Sheet({ title, subtitle, badge, footer, onClose, children }) {
   const { t } = useTranslation();
   const { controlStyle, reduceMotion } = useTheme();
-  const { contentWidth, paddingTop, paddingBottom, isVeryNarrow } = usePageLayout();
+  const { contentWidth, paddingTop, paddingBottom, hasLargeText } = usePageLayout();
   const width = contentWidth + 2 * PAGE_MARGIN;
 
   return (
@@ -53,7 +53,7 @@ export function Sheet({ title, subtitle, badge, footer, onClose, children }) {
               onAccessibilityEscape={onClose}
             >
               <View className="flex-row items-center gap-3 px-5 pb-3 pt-6">
-                {!isVeryNarrow && badge}
+                {!hasLargeText && badge}
                 <View className="flex-1">
                   <AppText role="heading" variant="heading">
                     {title}

@@ -7,7 +7,9 @@ const MIN_VERTICAL_PADDING = 16;
 const SAFE_AREA_GAP = 6;
 const SHORT_WINDOW_HEIGHT = 700;
 const NARROW_CONTENT_WIDTH = 310;
-const VERY_NARROW_CONTENT_WIDTH = 225;
+const VERY_NARROW_CONTENT_WIDTH = 270;
+// Even the smallest phone in high contrast is wider, unless its system text is enlarged.
+const LARGE_TEXT_CONTENT_WIDTH = 225;
 const EMPTY_ART_SIZE = 152;
 const SHORT_EMPTY_ART_SIZE = 104;
 
@@ -34,5 +36,6 @@ export function usePageLayout(maxWidth = MAX_CONTENT_WIDTH) {
     isShort,
     isNarrow: textRelativeWidth < NARROW_CONTENT_WIDTH,
     isVeryNarrow: textRelativeWidth < VERY_NARROW_CONTENT_WIDTH,
+    hasLargeText: textRelativeWidth < LARGE_TEXT_CONTENT_WIDTH,
   };
 }

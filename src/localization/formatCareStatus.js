@@ -3,19 +3,24 @@ import { getElapsedMinutes } from '../domain/clockTime';
 import { formatElapsedTime } from './formatDuration';
 import { i18n } from './i18n';
 
-function getStatusName(event) {
-  if (event.type !== 'nap') {
-    return 'logged';
+// Night sleep is rarely logged, so "Awake" would be wrong after longer than this.
+const MAX_AWAKE_MIN = 6 * 60;
+const NO_BREAK_SPACE = '\u00a0';
+
+function getStatusName(event, elapsedMin) {
+  if (isOpenNap(event)) {
+    return 'asleep';
   }
-  return isOpenNap(event) ? 'asleep' : 'awake';
+  return event.type === 'nap' && elapsedMin <= MAX_AWAKE_MIN ? 'awake' : 'logged';
 }
 
-/** Returns "Just now", "45 min ago", "Asleep 20 min" or "Woke 1 h ago". */
+/** Returns "Just now", "45 min ago", "Asleep 20 min" or "Awake 1 h". */
 export function formatCareStatus(event, now) {
-  const keyPrefix = `care.status.${getStatusName(event)}`;
   const elapsedMin = getElapsedMinutes(event.napEnd ?? event.at, now);
+  const keyPrefix = `care.status.${getStatusName(event, elapsedMin)}`;
   if (elapsedMin < 1) {
     return i18n.t(`${keyPrefix}.now`);
   }
-  return i18n.t(`${keyPrefix}.earlier`, { duration: formatElapsedTime(elapsedMin) });
+  const duration = formatElapsedTime(elapsedMin).replaceAll(' ', NO_BREAK_SPACE);
+  return i18n.t(`${keyPrefix}.earlier`, { duration });
 }

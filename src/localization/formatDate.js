@@ -38,9 +38,9 @@ export function formatRelativeDay(instant, now) {
   return isSameYear(instant, now) ? format(instant, 'EEE, MMM d') : formatShortDate(instant);
 }
 
-/** Returns "1:05 PM" or "13:05". */
+/** Returns "1:05 PM", with a no-break space, or "13:05". */
 export function formatTime(instant, is24Hour) {
-  return format(instant, is24Hour ? 'HH:mm' : 'h:mm a');
+  return format(instant, is24Hour ? 'HH:mm' : 'h:mm\u00a0a');
 }
 
 /** Returns "9:15 – 10:05 AM", "11:30 PM – 12:20 AM" or "09:15 – 10:05". */

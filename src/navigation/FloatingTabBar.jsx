@@ -13,12 +13,12 @@ import { useTheme } from '../context/ThemeContext';
 import { usePageLayout } from '../hooks/usePageLayout';
 
 const ICONS = { Home: faHouse, CareLog: faClipboardList, Weekly: faChartSimple, Settings: faGear };
-const MAX_BAR_WIDTH = 440;
 const BAR_OVERHANG = 6;
 
 function TabButton({ routeName, isSelected, onPress }) {
   const { t } = useTranslation();
   const { colors, highContrast } = useTheme();
+  const { isVeryNarrow } = usePageLayout();
   const selectedBackground = highContrast ? colors.primary : colors.primaryTint;
   const selectedColor = highContrast ? 'onPrimary' : 'primary';
   const color = isSelected ? selectedColor : 'textMuted';
@@ -26,7 +26,7 @@ function TabButton({ routeName, isSelected, onPress }) {
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      className="flex-1 items-center justify-center gap-1 rounded-full"
+      className={`items-center justify-center gap-1 ${isVeryNarrow ? 'grow rounded-[18px]' : 'flex-1 rounded-full'}`}
       style={{ backgroundColor: isSelected ? selectedBackground : colors.card }}
       onPress={onPress}
     >
@@ -46,7 +46,7 @@ function TabButton({ routeName, isSelected, onPress }) {
 export function FloatingTabBar({ state, navigation }) {
   const { LinearGradient } = useServices();
   const { colors, floatingStyle } = useTheme();
-  const { contentWidth, paddingBottom } = usePageLayout(MAX_BAR_WIDTH);
+  const { contentWidth, paddingBottom, isVeryNarrow } = usePageLayout();
   const barStyle = { width: contentWidth + 2 * BAR_OVERHANG, height: TAB_BAR_HEIGHT };
 
   function openTab(route) {
@@ -63,7 +63,7 @@ export function FloatingTabBar({ state, navigation }) {
       />
       <View
         role="tablist"
-        className="flex-row rounded-full bg-card p-[5px]"
+        className={`flex-row bg-card p-[5px] ${isVeryNarrow ? 'rounded-card' : 'rounded-full'}`}
         style={[barStyle, floatingStyle]}
       >
         {state.routes.map((route, index) => (

@@ -12,7 +12,7 @@ const ICONS = { date: faCalendarDay, time: faClock };
  * Shows `valueText` and opens the system's picker on `value`, a Date or null. `onChange` receives
  * a Date of which only the part that `mode` names ('date' or 'time') is meaningful.
  */
-export function PickerBox({ mode, label, value, valueText, hasError, onChange }) {
+export function PickerBox({ mode, label, value, valueText, hasError, isCompact, onChange }) {
   const { DateTimeField } = useServices();
   const maximumDate = mode === 'date' ? new Date() : undefined;
   return (
@@ -26,10 +26,10 @@ export function PickerBox({ mode, label, value, valueText, hasError, onChange })
     >
       <FieldBox hasError={hasError}>
         <View className="flex-row items-center gap-2 px-4 py-3">
-          <AppText color={value ? 'text' : 'textMuted'} className="shrink grow">
+          <AppText color={value ? 'text' : 'textMuted'} className="flex-1">
             {valueText}
           </AppText>
-          <Icon icon={ICONS[mode]} size={17} color="textMuted" />
+          {!isCompact && <Icon icon={ICONS[mode]} size={17} color="textMuted" />}
         </View>
       </FieldBox>
     </DateTimeField>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
+import { MAX_SYSTEM_TEXT_SCALE } from '../../constants/layout';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeContext';
 import { FieldBox } from './FieldBox';
@@ -16,6 +17,7 @@ export function TextBox({ label, hasError, variant = 'body', className = '', ...
         aria-label={label}
         className={`min-h-[52px] px-4 py-3 text-text ${className}`}
         style={{ fontFamily: FONT_FAMILIES[weight], fontSize: fontSize * textScale }}
+        maxFontSizeMultiplier={MAX_SYSTEM_TEXT_SCALE}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         keyboardAppearance={highContrast ? 'dark' : 'light'}

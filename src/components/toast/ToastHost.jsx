@@ -19,8 +19,8 @@ const ICONS = {
 
 function ToastCard({ type, message, onUndo }) {
   const { t } = useTranslation();
-  const { floatingStyle } = useTheme();
-  const { contentWidth } = usePageLayout();
+  const { colors, floatingStyle } = useTheme();
+  const { contentWidth, hasLargeText } = usePageLayout();
   useAnnouncement(message);
 
   function handleUndo() {
@@ -30,15 +30,18 @@ function ToastCard({ type, message, onUndo }) {
 
   return (
     <View
-      className="min-h-14 flex-row items-center rounded-[18px] bg-toast pl-4"
-      style={[{ width: contentWidth }, floatingStyle]}
+      className="min-h-14 flex-row items-center gap-3 rounded-[18px] bg-toast px-4"
+      style={[floatingStyle, { width: contentWidth, borderColor: colors[ICONS[type].color] }]}
     >
-      <Icon {...ICONS[type]} size={20} />
-      <AppText role="alert" color="onDark" className="flex-1 px-3 py-2">
+      {!hasLargeText && <Icon {...ICONS[type]} size={20} />}
+      <AppText role="alert" color="onDark" className="flex-1 py-2">
         {message}
       </AppText>
       {onUndo && (
-        <Touchable className="min-h-12 justify-center self-stretch px-4" onPress={handleUndo}>
+        <Touchable
+          className="-mr-4 min-h-12 justify-center self-stretch pl-2 pr-4"
+          onPress={handleUndo}
+        >
           <AppText weight="bold" color="toastAccent">
             {t('common.undo')}
           </AppText>

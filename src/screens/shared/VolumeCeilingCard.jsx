@@ -30,7 +30,7 @@ function getHintKey({ soundOn, usesSound, ceiling }) {
 /** Edits `ceiling`, from 0 to 1, and plays a note at that level on release. */
 export function VolumeCeilingCard({ ceiling, usesSound = true, onChange }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, highContrast } = useTheme();
   const { soundOn } = useSelector(selectSettings);
   const playSampleNote = useSampleNote();
   // The slider owns its position: writing `value` back during a drag makes the thumb jitter.
@@ -60,7 +60,7 @@ export function VolumeCeilingCard({ ceiling, usesSound = true, onChange }) {
           thumbSize={24}
           thumbTintColor={colors.primary}
           minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.border}
+          maximumTrackTintColor={highContrast ? colors.switchTrack : colors.border}
           onValueChange={percent => onChange(percent / 100)}
           onSlidingComplete={percent => playSampleNote(soundOn ? percent / 100 : 0)}
         />

@@ -4,18 +4,25 @@ import { Field } from '../../../components/form/Field';
 import { PickerBox } from '../../../components/form/PickerBox';
 import { useServices } from '../../../context/ServicesContext';
 import { replaceDay, replaceTimeOfDay } from '../../../domain/clockTime';
+import { usePageLayout } from '../../../hooks/usePageLayout';
 import { formatRelativeDay, formatTime } from '../../../localization/formatDate';
 
 /** Edits `instant`, in epoch milliseconds, with a date picker and a time picker. */
 export function InstantField({ label, error, instant, now, onChange }) {
   const { t } = useTranslation();
   const { uses24HourClock } = useServices();
-  const pickerProps = { value: new Date(instant), hasError: Boolean(error) };
+  const { isNarrow, hasLargeText } = usePageLayout();
+  const columnClassName = hasLargeText ? '' : 'flex-1';
+  const pickerProps = {
+    value: new Date(instant),
+    hasError: Boolean(error),
+    isCompact: isNarrow && !hasLargeText,
+  };
 
   return (
     <Field label={label} error={error}>
-      <View className="flex-row flex-wrap gap-2">
-        <View className="min-w-[45%] max-w-full grow">
+      <View className={`gap-2 ${hasLargeText ? 'flex-col' : 'flex-row'}`}>
+        <View className={columnClassName}>
           <PickerBox
             {...pickerProps}
             mode="date"
@@ -24,7 +31,7 @@ export function InstantField({ label, error, instant, now, onChange }) {
             onChange={pickedDate => onChange(replaceDay(instant, pickedDate))}
           />
         </View>
-        <View className="min-w-[45%] max-w-full grow">
+        <View className={columnClassName}>
           <PickerBox
             {...pickerProps}
             mode="time"

@@ -11,11 +11,11 @@ import { MilestoneStar } from './MilestoneStar';
 const NOTE_LINE_COUNT = 4;
 
 export function MilestoneCard({ milestone: { title, date, note }, birthday, onPress }) {
-  const { isVeryNarrow } = usePageLayout();
+  const { hasLargeText } = usePageLayout();
   return (
     <Touchable className="mb-3" onPress={onPress}>
       <Card className="flex-row gap-3.5 p-[18px]">
-        {!isVeryNarrow && <MilestoneStar size={42} />}
+        {!hasLargeText && <MilestoneStar size={42} />}
         <View className="flex-1">
           <AppText variant="heading">{title}</AppText>
           <AppText variant="caption" color="textMuted">

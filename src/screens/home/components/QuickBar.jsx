@@ -8,13 +8,13 @@ import { useCareActions } from '../../shared/useCareActions';
 import { QuickButton } from './QuickButton';
 
 export function QuickBar() {
-  const { isVeryNarrow } = usePageLayout();
+  const { hasLargeText } = usePageLayout();
   const { logTap } = useCareActions();
   const latestEvents = useSelector(selectLatestEvents);
   const now = useNow();
 
   return (
-    <View className={`gap-2 ${isVeryNarrow ? 'flex-col' : 'flex-row'}`}>
+    <View className={`gap-2 ${hasLargeText ? 'flex-col' : 'flex-row'}`}>
       {CARE_TYPES.map(type => (
         <QuickButton
           key={type}

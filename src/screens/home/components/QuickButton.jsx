@@ -9,25 +9,18 @@ import { usePageLayout } from '../../../hooks/usePageLayout';
 import { formatCareStatus } from '../../../localization/formatCareStatus';
 import { CARE_ICONS } from '../../shared/careIcons';
 
-// Nap is wider, so that "Woke 2 h 10 min ago" fits on one line.
-const FLEX_BY_TYPE = { feed: 1, diaper: 1, nap: 1.38 };
-
 export function QuickButton({ type, latestEvent, now, onPress }) {
   const { t } = useTranslation();
   const { colors, controlStyle } = useTheme();
-  const { isNarrow, isVeryNarrow } = usePageLayout();
+  const { isNarrow, hasLargeText } = usePageLayout();
   const isNapping = latestEvent !== undefined && isOpenNap(latestEvent);
   const color = isNapping ? 'onPrimary' : type;
-  const isIconAbove = isNarrow && !isVeryNarrow;
+  const isIconAbove = isNarrow && !hasLargeText;
 
   return (
     <Touchable
-      className="min-h-16 items-center gap-0.5 rounded-[20px] px-1.5 py-3"
-      style={[
-        { backgroundColor: isNapping ? colors.nap : colors[`${type}Tint`] },
-        !isVeryNarrow && { flex: isNarrow ? FLEX_BY_TYPE.feed : FLEX_BY_TYPE[type] },
-        controlStyle,
-      ]}
+      className={`min-h-16 items-center gap-0.5 rounded-[20px] px-0.5 py-3 ${hasLargeText ? '' : 'flex-1'}`}
+      style={[{ backgroundColor: isNapping ? colors.nap : colors[`${type}Tint`] }, controlStyle]}
       onPress={onPress}
     >
       <View className={`items-center gap-x-1.5 gap-y-0.5 ${isIconAbove ? 'flex-col' : 'flex-row'}`}>

@@ -5,7 +5,7 @@ import { FIXED_CONTROL_MAX_TEXT_SCALE } from '../../../constants/layout';
 
 export function StepRow({ stepNumber, title, detail }) {
   return (
-    <View accessible className="flex-row items-center gap-3 px-4 py-3">
+    <View accessible tabIndex={0} className="flex-row items-center gap-3 px-4 py-3">
       <IconBadge>
         <AppText weight="bold" color="primary" maxFontSizeMultiplier={FIXED_CONTROL_MAX_TEXT_SCALE}>
           {stepNumber}

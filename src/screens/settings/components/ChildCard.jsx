@@ -14,12 +14,12 @@ import { ChildAvatar } from './ChildAvatar';
 export function ChildCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isNarrow } = usePageLayout();
+  const { isVeryNarrow } = usePageLayout();
   const { name, birthday } = useSelector(selectChildProfile) ?? {};
   const now = useNow();
 
   return (
-    <Card className={`gap-3 px-4 py-3.5 ${isNarrow ? 'flex-col' : 'flex-row items-center'}`}>
+    <Card className={`gap-3 px-4 py-3.5 ${isVeryNarrow ? 'flex-col' : 'flex-row items-center'}`}>
       <View className="shrink grow flex-row items-center gap-3">
         <ChildAvatar name={name} />
         <View accessible className="flex-1">

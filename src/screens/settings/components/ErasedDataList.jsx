@@ -12,7 +12,7 @@ import { selectCareEvents, selectMilestones, selectSessions } from '../../../sto
 
 function ListItem({ icon, text }) {
   return (
-    <View className="flex-row items-center gap-3">
+    <View accessible tabIndex={0} className="flex-row items-center gap-3">
       <Icon icon={icon} size={17} color="textMuted" />
       <AppText weight="medium" className="flex-1">
         {text}

@@ -15,12 +15,12 @@ import { selectSettings } from '../../../store/recordsSlice';
 import { saveSettings } from '../../../store/settings';
 
 function Row({ icon, label, value, isDestructive = false, accessory, ...touchableProps }) {
-  const { isVeryNarrow } = usePageLayout();
+  const { hasLargeText } = usePageLayout();
   return (
     <Touchable className="min-h-[53px] flex-row items-center gap-3 px-4 py-2" {...touchableProps}>
-      {!isVeryNarrow && <Icon icon={icon} size={19} color={isDestructive ? 'danger' : 'primary'} />}
+      {!hasLargeText && <Icon icon={icon} size={19} color={isDestructive ? 'danger' : 'primary'} />}
       <View
-        className={`flex-1 ${isVeryNarrow ? '' : 'flex-row items-center justify-between gap-2'}`}
+        className={`flex-1 ${hasLargeText ? '' : 'flex-row items-center justify-between gap-2'}`}
       >
         <AppText color={isDestructive ? 'danger' : 'text'} className="shrink">
           {label}

@@ -32,7 +32,7 @@ function Bar({ heightFraction, color }) {
 /** One day of the chart. A bar of `scaleMs` has the full height. */
 export function DayColumn({ day: { dayStart, countedMs }, scaleMs, now }) {
   const { t } = useTranslation();
-  const { isNarrow } = usePageLayout();
+  const { isVeryNarrow } = usePageLayout();
   const isToday = isSameDay(dayStart, now);
   const hasFigure = dayStart <= now || countedMs > 0;
   const label = t(hasFigure ? 'weekly.dayLabel' : 'weekly.futureDayLabel', {
@@ -60,7 +60,7 @@ export function DayColumn({ day: { dayStart, countedMs }, scaleMs, now }) {
         weight={isToday ? 'bold' : 'regular'}
         color={isToday ? 'primary' : 'textMuted'}
       >
-        {formatShortWeekday(dayStart, isNarrow)}
+        {formatShortWeekday(dayStart, isVeryNarrow)}
       </AppText>
     </View>
   );

@@ -10,14 +10,17 @@ import { SCENES } from '../../../scenes/registry';
 export function TopScreenCard({ screenKey, countedMs }) {
   const { t } = useTranslation();
   const { highContrast } = useTheme();
-  const { isNarrow } = usePageLayout();
+  const { isVeryNarrow } = usePageLayout();
   const { TileArt } = SCENES[screenKey];
 
   return (
-    <Card accessible className={`gap-3.5 p-3.5 ${isNarrow ? 'flex-col' : 'flex-row items-center'}`}>
+    <Card
+      accessible
+      className={`gap-3.5 p-3.5 ${isVeryNarrow ? 'flex-col' : 'flex-row items-center'}`}
+    >
       <View
         aria-hidden
-        className={`overflow-hidden rounded-[14px] ${isNarrow ? 'aspect-[5/2]' : 'h-[72px] w-[118px]'}`}
+        className={`overflow-hidden rounded-[14px] ${isVeryNarrow ? 'aspect-[5/2]' : 'aspect-[5/3] w-[37%]'}`}
       >
         <TileArt highContrast={highContrast} />
       </View>

@@ -20,13 +20,15 @@ function getTrendIcon(changePercent) {
 }
 
 function FigureCard({ icon, value, valueVariant = 'title', caption }) {
-  const { isNarrow, isVeryNarrow } = usePageLayout();
+  const { isVeryNarrow, hasLargeText } = usePageLayout();
   return (
     <Card
       accessible
-      className={`p-[18px] ${isNarrow ? 'flex-row items-center gap-3.5' : 'flex-1 justify-between gap-2'}`}
+      role="group"
+      aria-label={`${value}, ${caption}`}
+      className={`p-[18px] ${isVeryNarrow ? 'flex-row items-center gap-3.5' : 'flex-1 justify-between gap-2'}`}
     >
-      {!isVeryNarrow && <IconBadge icon={icon} />}
+      {!hasLargeText && <IconBadge icon={icon} />}
       <View className="shrink">
         <AppText variant={valueVariant}>{value}</AppText>
         <AppText variant="caption" color="textMuted">
@@ -39,11 +41,11 @@ function FigureCard({ icon, value, valueVariant = 'title', caption }) {
 
 export function WeekFigures({ week: { totalMs, previousTotalMs, changePercent }, isCurrentWeek }) {
   const { t } = useTranslation();
-  const { isNarrow } = usePageLayout();
+  const { isVeryNarrow } = usePageLayout();
   const previousTotalKey = isCurrentWeek ? 'weekly.lastWeekTotal' : 'weekly.weekBeforeTotal';
 
   return (
-    <View className={`gap-3 ${isNarrow ? 'flex-col' : 'flex-row'}`}>
+    <View className={`gap-3 ${isVeryNarrow ? 'flex-col' : 'flex-row'}`}>
       <FigureCard icon={faClock} value={formatMinutes(totalMs)} caption={t('weekly.total')} />
       {changePercent === null ? (
         <FigureCard
