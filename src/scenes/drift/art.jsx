@@ -35,7 +35,7 @@ export function Orb({ tintIndex, highContrast }) {
     const color = getHighContrastColor(tintIndex);
     return (
       <>
-        <Circle r={47} fill="none" stroke={color} strokeWidth={6} />
+        <Circle r={47} fill="#000000" stroke={color} strokeWidth={6} />
         <Circle r={37} fill={color} />
       </>
     );
@@ -71,12 +71,7 @@ export function OrbHalo({ tintIndex }) {
 /** The light under a finger, 120 across. */
 export function Light({ highContrast }) {
   if (highContrast) {
-    return (
-      <>
-        <Circle r={34} fill="none" stroke="#000000" strokeWidth={13} />
-        <Circle r={34} fill="none" stroke="#FFFFFF" strokeWidth={7} />
-      </>
-    );
+    return <Circle r={34} fill="none" stroke="#FFFFFF" strokeWidth={7} />;
   }
   const stops = [
     [0.25, '#FFFFFF', 1],

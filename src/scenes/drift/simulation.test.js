@@ -113,6 +113,22 @@ describe('a touch', () => {
     expect(driver.state.sprites.orbFaces[0].opacity).toBe(1);
   });
 
+  test('repeated five times a second keeps an orb swollen, so that it does not flash', () => {
+    const driver = createDriver();
+    const [orb] = driver.state.sprites.orbs;
+
+    const swells = Array.from({ length: 240 }, (_, frame) => {
+      if (frame % 12 === 0) {
+        driver.press({ x: orb.x, y: orb.y });
+        driver.release();
+      }
+      driver.advance(FRAME_MS);
+      return orb.swell.value;
+    });
+
+    expect(Math.min(...swells.slice(60))).toBeGreaterThan(0.9);
+  });
+
   test('keeps a light under a moving finger', () => {
     const driver = createDriver();
     driver.press(TOUCH_POINT);

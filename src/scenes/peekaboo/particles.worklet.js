@@ -17,7 +17,10 @@ function spawnParticle(state, pool, { x, y }) {
 }
 
 export function spawnPuff(state, point) {
-  spawnParticle(state, state.sprites.puffs, point);
+  // Each index has its own colour, so puffs are taken in turn and not from the first free index.
+  const { puffs } = state.sprites;
+  spawnParticle(state, [puffs[state.nextPuffIndex]], point);
+  state.nextPuffIndex = (state.nextPuffIndex + 1) % puffs.length;
 }
 
 export function spawnStar(state, point) {

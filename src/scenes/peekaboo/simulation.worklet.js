@@ -20,6 +20,7 @@ function createState(state) {
   return {
     turn: createTurn(),
     rig: createRig(),
+    nextPuffIndex: 0,
     sprites: {
       clouds: createClouds(state, CLOUDS),
       sun: [createSun(state)],

@@ -122,9 +122,6 @@ export function RippleScene({ width, highContrast, motion }) {
     <>
       <SceneBackground colors={WATER_COLORS} highContrast={highContrast} />
       {!highContrast && <PondBed />}
-      {getFishLayouts(width).map(({ size }, index) => (
-        <FishSprite key={index} index={index} size={size} />
-      ))}
       {RING_POOLS.map(({ name, diameter, lineWidth }) => (
         <SpritePool
           key={name}
@@ -133,6 +130,9 @@ export function RippleScene({ width, highContrast, motion }) {
           height={diameter}
           renderChildren={() => <Ring lineWidth={lineWidth} highContrast={highContrast} />}
         />
+      ))}
+      {getFishLayouts(width).map(({ size }, index) => (
+        <FishSprite key={index} index={index} size={size} />
       ))}
       {PADS.map((_, index) => (
         <PadSprite key={index} index={index} highContrast={highContrast} />

@@ -79,7 +79,7 @@ export function FishFront({ color, finColor }) {
       <Mirrored>
         <RoundedShape d="M26 4Q36 -6 44 -3Q43 14 26 14Z" color={finColor} cornerRadius={1.5} />
       </Mirrored>
-      <Ellipse rx={31} ry={29} fill={color} />
+      <Ellipse rx={31} ry={29.6} fill={color} />
     </>
   );
 }

@@ -9,7 +9,7 @@ const YAW_RATE = 3.6;
 
 /**
  * Turns a fish about its vertical axis. `facing` is 1 for right, -1 for left and 0 for the viewer:
- * the side view narrows over a ball, and the front view slides in.
+ * the side view narrows, and the front view fades in over it.
  */
 function turnFishParts(sprites, fish, facing) {
   const { index, tailPhase } = fish;
@@ -22,7 +22,7 @@ function turnFishParts(sprites, fish, facing) {
   const frontOpacity = easeInOut((0.85 - Math.abs(facing)) / 0.25);
   sprites.fishFronts[index].opacity = frontOpacity;
   sprites.fishFaces[index].opacity = frontOpacity;
-  sprites.fishFaces[index].x = 14 * facing;
+  sprites.fishFaces[index].x = 17 * facing;
   sprites.fishFaces[index].scaleX = 1 - 0.45 * Math.abs(facing);
 }
 
