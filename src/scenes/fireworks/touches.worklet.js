@@ -1,0 +1,40 @@
+'worklet';
+
+import { requestSound } from '../engine/soundRequests.worklet';
+import { spawnAlongDrag, startDrag } from '../shared/drags.worklet';
+import { getBloomKind, spawnBloom } from './blooms.worklet';
+import { exciteMoon } from './moon.worklet';
+import { burstRocketsNear } from './rockets.worklet';
+import { spawnGlitter, spawnSpark } from './sparks.worklet';
+
+const DRAG_BLOOM_SPACING = 190;
+const GLITTER_INTERVAL_S = 0.04;
+
+function igniteFirework(state, point) {
+  const bloom = spawnBloom(state, { x: point.x, startY: point.y });
+  spawnSpark(state, point);
+  exciteMoon(state, point);
+  requestSound(state, getBloomKind(bloom.index));
+}
+
+export function handleTouchDown(state, pointer) {
+  pointer.lastGlitterS = state.timeS;
+  startDrag(pointer);
+  burstRocketsNear(state, pointer);
+  igniteFirework(state, pointer);
+}
+
+export function handleTouchMove(state, pointer) {
+  spawnAlongDrag(state, pointer, DRAG_BLOOM_SPACING, igniteFirework);
+}
+
+/** Emits glitter from each finger that is down. The fingers share one emission rate. */
+export function emitPointerGlitter(state) {
+  const intervalS = (GLITTER_INTERVAL_S * state.pointers.length) / state.motion.particleScale;
+  for (const pointer of state.pointers) {
+    if (state.timeS - pointer.lastGlitterS >= intervalS) {
+      pointer.lastGlitterS = state.timeS;
+      spawnGlitter(state, pointer);
+    }
+  }
+}
