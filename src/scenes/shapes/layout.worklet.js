@@ -1,0 +1,20 @@
+'worklet';
+
+const PORTRAIT_HOMES = [
+  { relativeX: 0.29, relativeY: 0.68 },
+  { relativeX: 0.7, relativeY: 0.45 },
+  { relativeX: 0.32, relativeY: 0.22 },
+];
+const LANDSCAPE_HOMES = [
+  { relativeX: 0.2, relativeY: 0.52 },
+  { relativeX: 0.5, relativeY: 0.38 },
+  { relativeX: 0.8, relativeY: 0.54 },
+];
+
+/** Returns the points around which the three shapes float. */
+export function getShapeHomes({ width, height }) {
+  return (width > height ? LANDSCAPE_HOMES : PORTRAIT_HOMES).map(({ relativeX, relativeY }) => ({
+    x: relativeX * width,
+    y: relativeY * height,
+  }));
+}
