@@ -1,14 +1,14 @@
-import { Face } from '../../components/art/Face';
+import { OpenEyes } from '../../components/art/expressions';
 import { Halo } from '../../components/art/gradients';
-import { Transform } from '../../components/art/primitives';
 import { SceneBackground } from '../engine/SceneBackground';
 import { Sprite, SpritePool } from '../engine/Sprite';
-import { Light, Mote, Orb, ORB_HALO_RADIUS, OrbHalo, WASH_COLORS } from './art';
+import { Light, Mote, Orb, ORB_HALO_RADIUS, OrbHalo, OrbSmile, WASH_COLORS } from './art';
 import { PALETTES } from './background.worklet';
 import { getOrbLayouts, ORB_ART_RADIUS } from './orbs.worklet';
 
 const GRADIENT_AXIS = { start: { x: 0.35, y: 0 }, end: { x: 0.65, y: 1 } };
 const GRADIENT_OVERHANG = 4;
+const EYES_ANCHOR = { x: 0, y: -2 };
 
 function Background({ width, height }) {
   const washRadius = 0.7 * Math.min(width, height);
@@ -32,11 +32,6 @@ function Background({ width, height }) {
 }
 
 function OrbSprite({ index, maxRadius, highContrast }) {
-  const face = (
-    <Transform scale={0.74}>
-      <Face />
-    </Transform>
-  );
   return (
     <Sprite
       name="orbs"
@@ -56,7 +51,16 @@ function OrbSprite({ index, maxRadius, highContrast }) {
           art={<OrbHalo tintIndex={index} />}
         />
       )}
-      <Sprite name="orbFaces" index={index} width={54} height={24} art={face} />
+      <Sprite name="orbFaces" index={index} width={54} height={26} art={<OrbSmile />}>
+        <Sprite
+          name="orbEyes"
+          index={index}
+          anchor={EYES_ANCHOR}
+          width={34}
+          height={10}
+          art={<OpenEyes x={12} radius={3.9} />}
+        />
+      </Sprite>
     </Sprite>
   );
 }

@@ -1,6 +1,6 @@
-import { Circle } from 'react-native-svg';
+import { Circle, Ellipse } from 'react-native-svg';
 import { Halo, LinearPaint, RadialPaint } from '../../components/art/gradients';
-import { Transform } from '../../components/art/primitives';
+import { Mirrored, Stroke, Transform } from '../../components/art/primitives';
 import { HIGH_CONTRAST_PLAY_COLORS } from '../../constants/playColors';
 import { ORB_ART_RADIUS } from './orbs.worklet';
 
@@ -65,6 +65,18 @@ export function OrbHalo({ tintIndex }) {
   ];
   return (
     <RadialPaint stops={stops}>{paint => <Circle r={ORB_HALO_RADIUS} fill={paint} />}</RadialPaint>
+  );
+}
+
+/** A smile, 52 wide. Its cheeks are opaque, because translucent pink is grey on a green orb. */
+export function OrbSmile() {
+  return (
+    <>
+      <Mirrored>
+        <Ellipse cx={20} cy={7} rx={5.2} ry={3.6} fill="#FF9DB8" />
+      </Mirrored>
+      <Stroke d="M-6 7Q0 14 6 7" width={2.5} />
+    </>
   );
 }
 

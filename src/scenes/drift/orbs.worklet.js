@@ -1,6 +1,13 @@
 'worklet';
 
-import { approachTarget, clamp, easeInOut, FULL_TURN, getDistance } from '../engine/math.worklet';
+import {
+  approachTarget,
+  clamp,
+  easeInOut,
+  FULL_TURN,
+  getBlinkScale,
+  getDistance,
+} from '../engine/math.worklet';
 import { getParticleCount } from '../engine/motion.worklet';
 import { getRandom } from '../engine/random.worklet';
 import { createSprite, setSquashedScale } from '../engine/sprites.worklet';
@@ -157,4 +164,6 @@ export function stepOrbFace(state, orb, deltaS) {
   face.opacity = easeInOut(2 * face.fade);
   face.x = 12 * orb.leanX;
   face.y = 12 * orb.leanY;
+  state.sprites.orbEyes[orb.index].scaleY =
+    face.fade > 0 ? getBlinkScale(state.timeS + orb.phase, 3.3) : 1;
 }

@@ -2,6 +2,7 @@
 
 import { createPool, createSprite, stepPool } from '../engine/sprites.worklet';
 import { spawnAlongDrag, startDrag } from '../shared/drags.worklet';
+import { createParts } from '../shared/faces.worklet';
 import { createGradients, createWashes, stepGradients, stepWash } from './background.worklet';
 import { moveLight, releaseLight, spawnLight, stepLight } from './lights.worklet';
 import {
@@ -22,10 +23,11 @@ function createState(state) {
       gradients: createGradients(state),
       washes: createWashes(),
       orbs,
-      orbHalos: orbs.map(() => createSprite()),
+      orbHalos: createParts(orbs.length),
       orbFaces: orbs.map(() => createSprite({ fade: 0 })),
+      orbEyes: createParts(orbs.length),
       ambientMotes: createPool(6),
-      touchMotes: createPool(30),
+      touchMotes: createPool(25),
       lights: createPool(14),
     },
   };

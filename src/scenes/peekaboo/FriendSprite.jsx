@@ -1,13 +1,13 @@
 import { Sprite } from '../engine/Sprite';
+import { EyeSprites } from '../shared/EyeSprites';
 import {
   FRIEND_ANCHORS,
+  FRIEND_EYES,
   FriendArm,
   FriendBody,
   FriendEar,
   FriendFace,
-  FriendLaughingEyes,
   FriendMouth,
-  FriendOpenEyes,
   getFriendColors,
 } from './friendArt';
 import { FRIEND_SCALE } from './friends.worklet';
@@ -17,7 +17,6 @@ const LONG_EAR_SIZE = { width: 58, height: 196 };
 
 function HeadSprite({ index, kind, colors }) {
   const earProps = { index, ...(kind === 'bunny' ? LONG_EAR_SIZE : ROUND_EAR_SIZE) };
-  const eyeProps = { index, anchor: FRIEND_ANCHORS.eyes, width: 74, height: 16 };
   return (
     <Sprite name="heads" index={index} anchor={FRIEND_ANCHORS.head} width={142} height={122}>
       <Sprite
@@ -39,8 +38,7 @@ function HeadSprite({ index, kind, colors }) {
         height={122}
         art={<FriendFace kind={kind} colors={colors} />}
       />
-      <Sprite name="openEyes" art={<FriendOpenEyes />} {...eyeProps} />
-      <Sprite name="laughingEyes" art={<FriendLaughingEyes />} {...eyeProps} />
+      <EyeSprites index={index} anchor={FRIEND_ANCHORS.eyes} {...FRIEND_EYES} />
       <Sprite
         name="mouths"
         index={index}

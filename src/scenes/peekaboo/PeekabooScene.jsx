@@ -1,3 +1,4 @@
+import { OpenEyes } from '../../components/art/expressions';
 import { Halo } from '../../components/art/gradients';
 import { Transform } from '../../components/art/primitives';
 import { Star } from '../../components/art/Star';
@@ -13,7 +14,6 @@ import {
   SideCloud,
   SKY_COLORS,
   SunDisc,
-  SunEyes,
   SunRays,
 } from './skyArt';
 import { getStageScale } from './stage.worklet';
@@ -35,7 +35,7 @@ function SunSprite({ highContrast }) {
       )}
       <Sprite name="sunRays" width={136} height={136} art={<SunRays />} />
       <Sprite name="sunDisc" width={88} height={88} art={<SunDisc />} />
-      <Sprite name="sunEyes" width={42} height={12} art={<SunEyes />} />
+      <Sprite name="sunEyes" width={42} height={12} art={<OpenEyes x={15} radius={4.8} />} />
     </Sprite>
   );
 }
@@ -79,10 +79,10 @@ export function PeekabooScene({ width, height, highContrast }) {
       <StageSprite scale={getStageScale({ width, height })} highContrast={highContrast} />
       <SpritePool
         name="stars"
-        width={38}
-        height={38}
+        width={46}
+        height={46}
         renderArt={index => (
-          <Transform scale={0.3}>
+          <Transform scale={0.38}>
             <Star color={getParticleColor(index, highContrast)} />
           </Transform>
         )}

@@ -1,7 +1,7 @@
 import { Mirrored, Transform } from '../../components/art/primitives';
 import { TileCanvas } from '../engine/TileCanvas';
 import { FRIEND_ANCHORS, FriendArm, FriendBody, FriendHead, getFriendColors } from './friendArt';
-import { CenterCloud, SKY_COLORS } from './skyArt';
+import { CenterCloud, SideCloud, SKY_COLORS } from './skyArt';
 
 const PEEKING_FRIENDS = [
   { kind: 'bunny', x: -139, y: 13, rotationDeg: 8, scale: 0.4 },
@@ -34,7 +34,12 @@ export function PeekabooTileArt({ highContrast }) {
           <FriendHead kind={kind} colors={getFriendColors(kind, highContrast)} />
         </Transform>
       ))}
-      <Transform y={78} scale={0.5}>
+      <Mirrored>
+        <Transform x={76} y={68} scale={0.38}>
+          <SideCloud highContrast={highContrast} />
+        </Transform>
+      </Mirrored>
+      <Transform y={75} scale={0.5}>
         <CenterCloud highContrast={highContrast} />
       </Transform>
       <Mirrored>

@@ -1,5 +1,6 @@
 import { Circle, Ellipse, Path } from 'react-native-svg';
-import { Cheeks, Eye } from '../../components/art/Face';
+import { OpenEyes } from '../../components/art/expressions';
+import { Cheeks } from '../../components/art/Face';
 import { Mirrored, RoundedShape, Stroke, Transform } from '../../components/art/primitives';
 import { PLAY_COLORS } from '../../constants/playColors';
 
@@ -14,7 +15,8 @@ export const FRIEND_ANCHORS = {
   mouth: { x: 0, y: 22 },
 };
 
-const EYE_X = 27;
+export const FRIEND_EYES = { x: 27, radius: 7.2 };
+
 const HEAD_PATH =
   'M0 -60C40 -60 70 -30 70 8C70 42 40 60 0 60C-40 60 -70 42 -70 8C-70 -30 -40 -60 0 -60Z';
 const COLORS = {
@@ -62,10 +64,10 @@ export function FriendEar({ kind, colors, side }) {
 function PandaEyePatches({ colors }) {
   return (
     <Mirrored>
-      <Transform x={EYE_X + 2} y={-4} rotationDeg={-28}>
-        <Ellipse rx={16.5} ry={20.5} fill={colors.body} />
+      <Transform x={FRIEND_EYES.x + 2} y={-4} rotationDeg={-28}>
+        <Ellipse rx={17} ry={21.5} fill={colors.body} />
       </Transform>
-      <Circle cx={EYE_X} cy={FRIEND_ANCHORS.eyes.y} r={9.2} fill={colors.head} />
+      <Circle cx={FRIEND_EYES.x} cy={FRIEND_ANCHORS.eyes.y} r={10.2} fill={colors.head} />
     </Mirrored>
   );
 }
@@ -82,23 +84,6 @@ export function FriendFace({ kind, colors }) {
       <Stroke d="M0 14V23" width={2.6} />
       <RoundedShape d="M-6 7Q0 5 6 7Q4 12 0 13Q-4 12 -6 7Z" color={noseColor} cornerRadius={2.8} />
     </>
-  );
-}
-
-export function FriendOpenEyes() {
-  return (
-    <>
-      <Eye x={-EYE_X} radius={7.2} />
-      <Eye x={EYE_X} radius={7.2} />
-    </>
-  );
-}
-
-export function FriendLaughingEyes() {
-  return (
-    <Mirrored>
-      <Stroke d={`M${EYE_X - 6} 2q6 -10 12 0`} width={3.6} />
-    </Mirrored>
   );
 }
 
@@ -141,7 +126,7 @@ export function FriendHead({ kind, colors }) {
       </Transform>
       <FriendFace kind={kind} colors={colors} />
       <Transform {...FRIEND_ANCHORS.eyes}>
-        <FriendOpenEyes />
+        <OpenEyes {...FRIEND_EYES} />
       </Transform>
       <Transform {...FRIEND_ANCHORS.mouth}>
         <FriendMouth kind={kind} />

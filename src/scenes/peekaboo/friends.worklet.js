@@ -1,9 +1,10 @@
 'worklet';
 
-import { clamp, getBlinkScale, lerp } from '../engine/math.worklet';
-import { createSprite, setSquashedScale } from '../engine/sprites.worklet';
+import { clamp, lerp } from '../engine/math.worklet';
+import { setSquashedScale } from '../engine/sprites.worklet';
+import { stepEyes } from '../shared/faces.worklet';
 import { createSpring, stepSpring } from '../shared/springs.worklet';
-import { BOUNCE_S, FRIEND_KINDS, isLaughing } from './turns.worklet';
+import { BOUNCE_S, isLaughing } from './turns.worklet';
 
 export const FRIEND_SCALE = 1.35;
 
@@ -23,16 +24,10 @@ export function createRig() {
   return {
     rise: createSpring(1, { frequencyHz: 0.95, dampingRatio: 0.64 }),
     squash: createSpring(0, { frequencyHz: 3, dampingRatio: 0.4 }),
-    laugh: createSpring(0, { frequencyHz: 3.5, dampingRatio: 0.9 }),
     earDroop: createSpring(0, { frequencyHz: 2.2, dampingRatio: 0.35 }),
     leftArm: createSpring(ARM_ANGLES.resting, ARM_SPRING),
     rightArm: createSpring(ARM_ANGLES.waving, ARM_SPRING),
   };
-}
-
-/** Returns a pool with a sprite for each friend. */
-export function createFriendPool() {
-  return FRIEND_KINDS.map(() => createSprite());
 }
 
 /** Returns whether the clouds are apart, with the friend between them. */
@@ -71,21 +66,19 @@ function poseHead({ turn, rig, sprites, timeS }, deltaS) {
   const index = turn.friendIndex;
   const wiggle = isPeeking(turn) ? 0.14 * Math.sin(9 * timeS) : 0.04 * Math.sin(2.1 * timeS);
   const earDroop = stepSpring(rig.earDroop, wiggle + 0.22 * getBounceLift(turn), deltaS);
+  // The head straightens as the paws reach it, so that they cover its eyes.
   sprites.heads[index].rotation = 0.06 * Math.sin(1.5 * timeS) * clamp(rig.leftArm.value, 0, 1);
   sprites.leftEars[index].rotation = -earDroop;
   sprites.rightEars[index].rotation = earDroop;
 }
 
-function poseFace({ turn, rig, sprites, timeS }, deltaS) {
-  const index = turn.friendIndex;
-  const laugh = stepSpring(rig.laugh, isLaughing(turn) ? 1 : 0, deltaS);
-  const areEyesOpen = laugh < 0.5;
-  sprites.openEyes[index].isActive = areEyesOpen;
-  sprites.openEyes[index].scaleY = getBlinkScale(timeS, 2.9) * (1 - 1.4 * laugh);
-  sprites.laughingEyes[index].isActive = !areEyesOpen;
-  sprites.laughingEyes[index].scaleY = laugh;
-  sprites.mouths[index].scaleX = lerp(0.8, 1, laugh);
-  sprites.mouths[index].scaleY = lerp(0.65, 1, laugh);
+function poseFace(state, deltaS) {
+  const { turn, sprites } = state;
+  stepEyes(state, turn.friendIndex, isLaughing(turn), deltaS);
+  const { joy } = sprites.faces[turn.friendIndex];
+  const mouth = sprites.mouths[turn.friendIndex];
+  mouth.scaleX = lerp(0.8, 1, joy);
+  mouth.scaleY = lerp(0.65, 1, joy);
 }
 
 function getTargetArmAngle(turn, showingAngle) {

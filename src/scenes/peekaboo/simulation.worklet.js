@@ -2,14 +2,14 @@
 
 import { createPool, createSprite, stepPool } from '../engine/sprites.worklet';
 import { createClouds, stepCloud } from '../shared/clouds.worklet';
-import { spawnAlongDrag, startDrag } from '../shared/drags.worklet';
-import { createFriendPool, createRig, stepFriends } from './friends.worklet';
-import { spawnPuff, spawnStar, stepParticle } from './particles.worklet';
+import { createFacePools, createParts } from '../shared/faces.worklet';
+import { stepFloater } from '../shared/floaters.worklet';
+import { createRig, stepFriends } from './friends.worklet';
 import { createSideClouds, createStage, stepStage } from './stage.worklet';
-import { createSun, isOnSun, stepSun, touchSun } from './sun.worklet';
-import { createTurn, stepTurn, touchFriend } from './turns.worklet';
+import { createSun, stepSun } from './sun.worklet';
+import { handleTouchDown, handleTouchMove, PUFF_COLOR_COUNT } from './touches.worklet';
+import { createTurn, FRIEND_KINDS, stepTurn } from './turns.worklet';
 
-const STAR_SPACING = 38;
 const CLOUDS = [
   { relativeX: 0.16, relativeY: 0.17, scale: 0.6, opacity: 0.8, speed: 5 },
   { relativeX: 0.72, relativeY: 0.925, scale: 0.68, opacity: 0.6, speed: 7 },
@@ -17,10 +17,11 @@ const CLOUDS = [
 ];
 
 function createState(state) {
+  const friendCount = FRIEND_KINDS.length;
   return {
     turn: createTurn(),
     rig: createRig(),
-    nextPuffIndex: 0,
+    puffColorIndex: 0,
     sprites: {
       clouds: createClouds(state, CLOUDS),
       sun: [createSun(state)],
@@ -32,17 +33,15 @@ function createState(state) {
       rainbow: [createSprite()],
       centerCloud: [createSprite()],
       sideClouds: createSideClouds(),
-      friends: createFriendPool(),
-      heads: createFriendPool(),
-      leftEars: createFriendPool(),
-      rightEars: createFriendPool(),
-      faces: createFriendPool(),
-      openEyes: createFriendPool(),
-      laughingEyes: createFriendPool(),
-      mouths: createFriendPool(),
-      leftArms: createFriendPool(),
-      rightArms: createFriendPool(),
-      puffs: createPool(15),
+      friends: createParts(friendCount),
+      heads: createParts(friendCount),
+      leftEars: createParts(friendCount),
+      rightEars: createParts(friendCount),
+      ...createFacePools(friendCount),
+      mouths: createParts(friendCount),
+      leftArms: createParts(friendCount),
+      rightArms: createParts(friendCount),
+      puffs: createPool(3 * PUFF_COLOR_COUNT),
       stars: createPool(20),
     },
   };
@@ -55,23 +54,8 @@ function stepState(state, deltaS) {
   stepPool(state, sprites.stage, stepStage, deltaS);
   stepPool(state, sprites.clouds, stepCloud, deltaS);
   stepPool(state, sprites.sun, stepSun, deltaS);
-  stepPool(state, sprites.puffs, stepParticle, deltaS);
-  stepPool(state, sprites.stars, stepParticle, deltaS);
-}
-
-function handleTouchDown(state, pointer) {
-  startDrag(pointer);
-  touchFriend(state);
-  if (isOnSun(state, pointer)) {
-    touchSun(state);
-    spawnStar(state, pointer);
-  } else {
-    spawnPuff(state, pointer);
-  }
-}
-
-function handleTouchMove(state, pointer) {
-  spawnAlongDrag(state, pointer, STAR_SPACING, spawnStar);
+  stepPool(state, sprites.puffs, stepFloater, deltaS);
+  stepPool(state, sprites.stars, stepFloater, deltaS);
 }
 
 export const simulation = { createState, stepState, handleTouchDown, handleTouchMove };

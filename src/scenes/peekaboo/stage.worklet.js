@@ -1,6 +1,6 @@
 'worklet';
 
-import { easeInOut, lerp } from '../engine/math.worklet';
+import { easeInOut, getDistance, lerp } from '../engine/math.worklet';
 import { createSprite, setScale, setSquashedScale } from '../engine/sprites.worklet';
 import { createSpring, stepSpring } from '../shared/springs.worklet';
 import { isRevealed } from './friends.worklet';
@@ -9,6 +9,7 @@ const STAGE_SIZE = { width: 390, height: 600 };
 const MAX_STAGE_SCALE = 1.3;
 /** From the middle of the stage down to its origin, which is in the centre cloud. */
 const ORIGIN_OFFSET_Y = 150;
+const FRIEND_HIT_AREA = { y: -150, radius: 150 };
 const SIDE_CLOUD_CLOSED = { x: 54, y: -48 };
 const SIDE_CLOUD_OPEN = { x: 196, y: -4 };
 
@@ -30,6 +31,12 @@ export function createStage(state) {
 
 export function createSideClouds() {
   return [-1, 1].map(side => createSprite({ side }));
+}
+
+export function isOnFriend(state, point) {
+  const [stage] = state.sprites.stage;
+  const center = { x: stage.x, y: stage.y + FRIEND_HIT_AREA.y * stage.scaleY };
+  return getDistance(center, point) <= FRIEND_HIT_AREA.radius * stage.scaleY;
 }
 
 export function stepStage(state, stage, deltaS) {

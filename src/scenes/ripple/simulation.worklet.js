@@ -1,6 +1,7 @@
 'worklet';
 
-import { createPool, createSprite, stepPool } from '../engine/sprites.worklet';
+import { createPool, stepPool } from '../engine/sprites.worklet';
+import { createParts } from '../shared/faces.worklet';
 import { stepRaindrop, stepSplash, trySpawnRaindrop } from './drops.worklet';
 import { attractFish, createFish, moveFish } from './fish.worklet';
 import { poseFish } from './fishPose.worklet';
@@ -22,15 +23,15 @@ function createState(state) {
       weeds: createWeeds(pebbles),
       pebbles,
       fish,
-      fishTails: fish.map(() => createSprite()),
-      fishSides: fish.map(() => createSprite()),
-      fishFronts: fish.map(() => createSprite()),
-      fishFaces: fish.map(() => createSprite()),
+      fishTails: createParts(fish.length),
+      fishSides: createParts(fish.length),
+      fishFronts: createParts(fish.length),
+      fishFaces: createParts(fish.length),
       largeRings: createPool(10),
       mediumRings: createPool(10),
       smallRings: createPool(22),
       pads: createPads(state),
-      flowers: Array.from({ length: FLOWER_COUNT }, () => createSprite()),
+      flowers: createParts(FLOWER_COUNT),
       splashes: createPool(10),
       raindrops: createPool(1),
     },
