@@ -2,10 +2,10 @@
 
 import { createSprite } from '../engine/sprites.worklet';
 
-/** Gradients from top to bottom. Neighbours are close in hue, so that no blend of two is grey. */
+/** Gradients from top to bottom, in an order in which no blend of two neighbours is grey. */
 export const PALETTES = [
   ['#4340AE', '#9450B8', '#EA70A6', '#FF9D72'],
-  ['#D9488C', '#A93FB4', '#7042CC', '#5546D6'],
+  ['#D9488C', '#A93FB4', '#7C40D4', '#A855F0'],
   ['#22319E', '#1F63CC', '#129AC6', '#25C4B8'],
   ['#088398', '#2C7CD2', '#8266E3', '#CB84EE'],
 ];
