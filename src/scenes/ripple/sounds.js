@@ -2,6 +2,7 @@ import { createDecay, createSwell } from '../../audio/contours';
 import { NOTE_HZ } from '../../audio/notes';
 import { synthesizeSound } from '../../audio/synthesis';
 import { easeInOut, lerp } from '../engine/math.worklet';
+import { createPitchedSounds } from '../trails/pitchedSounds';
 import { DRIP_NOTES, DROP_NOTES } from './touches.worklet';
 
 /** The tone of a drop's air bubble, which rises an octave to `frequencyHz` as it surfaces. */
@@ -44,12 +45,6 @@ function synthesizePadPlop(sampleRate) {
     durationS: 0.55,
     tones: [createDropTone(NOTE_HZ.C5, { riseS: 0.13, decayS: 0.09 }), bell],
   });
-}
-
-function createPitchedSounds(namePrefix, notes, synthesize) {
-  return Object.fromEntries(
-    notes.map(note => [namePrefix + note, sampleRate => synthesize(sampleRate, NOTE_HZ[note])]),
-  );
 }
 
 export const sounds = {
