@@ -6,7 +6,7 @@ import { getRandom } from '../engine/random.worklet';
 import { createPool, stepPool } from '../engine/sprites.worklet';
 import { createClouds, stepCloud } from '../shared/clouds.worklet';
 import { createIndexedPool } from '../shared/indexedPool.worklet';
-import { createFacePools, stepFace } from '../shared/reactiveFace.worklet';
+import { createReactiveFacePools, stepFace } from '../shared/reactiveFace.worklet';
 import {
   BALLOON_ART_RADIUS,
   getIntactBalloons,
@@ -42,7 +42,7 @@ function createState(state) {
       clouds: createClouds(state, CLOUDS),
       strings: createPool(BALLOON_POOL_SIZE),
       balloons: createIndexedPool(BALLOON_POOL_SIZE),
-      ...createFacePools(BALLOON_POOL_SIZE),
+      ...createReactiveFacePools(BALLOON_POOL_SIZE),
       confetti: createPool(40),
     },
   };

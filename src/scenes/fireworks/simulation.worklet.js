@@ -3,7 +3,7 @@
 import { getParticleCount } from '../engine/motion.worklet';
 import { createPool, stepPool } from '../engine/sprites.worklet';
 import { createIndexedPool } from '../shared/indexedPool.worklet';
-import { createFacePools, stepFace } from '../shared/reactiveFace.worklet';
+import { createReactiveFacePools, stepFace } from '../shared/reactiveFace.worklet';
 import { spawnBloom, stepBloom } from './blooms.worklet';
 import { createMoon, stepMoon } from './moon.worklet';
 import { launchRocket, stepRocket } from './rockets.worklet';
@@ -24,7 +24,7 @@ function createState(state) {
     launchSide: -1,
     sprites: {
       moon: [createMoon(state)],
-      ...createFacePools(1),
+      ...createReactiveFacePools(1),
       rockets: createPool(2),
       embers: createPool(BLOOM_POOL_SIZE),
       blooms: createIndexedPool(BLOOM_POOL_SIZE),

@@ -10,7 +10,8 @@ import {
   lerp,
 } from '../engine/math.worklet';
 import { getRandom } from '../engine/random.worklet';
-import { createPool, createSprite, setScale } from '../engine/sprites.worklet';
+import { createSprite, setScale } from '../engine/sprites.worklet';
+import { createParts } from '../shared/faces.worklet';
 import { createIndexedPool, sortOldestFirst } from '../shared/indexedPool.worklet';
 import { createSpring, stepSpring } from '../shared/springs.worklet';
 import { spawnTrailDot } from './sparkles.worklet';
@@ -35,14 +36,13 @@ const RECALL_DURATION_S = 0.24;
 
 /** Returns the pool `butterflies`, and a pool for each part. The index selects the colour. */
 export function createButterflyPools() {
-  const createParts = () => createPool(BUTTERFLY_COUNT, { isActive: true });
   return {
     butterflies: createIndexedPool(BUTTERFLY_COUNT),
-    hindWings: createParts(),
-    foreWings: createParts(),
-    bodies: createParts(),
-    heads: createParts(),
-    butterflyEyes: createParts(),
+    hindWings: createParts(BUTTERFLY_COUNT),
+    foreWings: createParts(BUTTERFLY_COUNT),
+    bodies: createParts(BUTTERFLY_COUNT),
+    heads: createParts(BUTTERFLY_COUNT),
+    butterflyEyes: createParts(BUTTERFLY_COUNT),
   };
 }
 

@@ -2,7 +2,7 @@
 
 import { createPool, stepPool } from '../engine/sprites.worklet';
 import { getAreaScale } from '../shared/areaScale.worklet';
-import { createFacePools, stepFace } from '../shared/reactiveFace.worklet';
+import { createReactiveFacePools, stepFace } from '../shared/reactiveFace.worklet';
 import { createButterflyPools, stepButterfly } from './butterflies.worklet';
 import { createFlowers, createStars, stepOrnament } from './ornaments.worklet';
 import { createShapes, startNextHop, stepShape } from './shapes.worklet';
@@ -19,7 +19,7 @@ function createState(state) {
       flowers: createFlowers(state),
       trailDots: createPool(20),
       shapes,
-      ...createFacePools(shapes.length),
+      ...createReactiveFacePools(shapes.length),
       ...createButterflyPools(),
       starRings: createPool(10),
     },

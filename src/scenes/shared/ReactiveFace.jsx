@@ -1,5 +1,6 @@
 import { Ellipse } from 'react-native-svg';
-import { Cheeks, Eye } from '../../components/art/Face';
+import { OpenEyes } from '../../components/art/expressions';
+import { Cheeks } from '../../components/art/Face';
 import { RoundedShape, Stroke, Transform } from '../../components/art/primitives';
 import { PLAY_COLORS } from '../../constants/playColors';
 import { Sprite } from '../engine/Sprite';
@@ -17,8 +18,7 @@ export function CheeksAndSmile({ scale }) {
 export function BlinkingEyes({ name, index, scale }) {
   const art = (
     <Transform scale={scale}>
-      <Eye x={-16} radius={5} />
-      <Eye x={16} radius={5} />
+      <OpenEyes x={16} radius={5} />
     </Transform>
   );
   return (

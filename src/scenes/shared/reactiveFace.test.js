@@ -1,10 +1,10 @@
-import { createFacePools, startReaction, stepFace } from './reactiveFace.worklet';
+import { createReactiveFacePools, startReaction, stepFace } from './reactiveFace.worklet';
 
 const CHARACTER = { index: 0, x: 100, y: 100 };
 const FRAME_S = 0.01;
 
 function createFace() {
-  const state = { timeS: 0, sprites: createFacePools(1) };
+  const state = { timeS: 0, sprites: createReactiveFacePools(1) };
   function advanceSeconds(durationS) {
     for (let frame = 0; frame < Math.round(durationS / FRAME_S); frame++) {
       state.timeS += FRAME_S;

@@ -10,7 +10,7 @@ const GAZE_SPEED = 30;
 const MOUTH_OPEN_DURATION_S = 0.11;
 
 /** Returns the pools `eyes` and `mouths` for `count` characters, each of which has an `index`. */
-export function createFacePools(count) {
+export function createReactiveFacePools(count) {
   return {
     eyes: Array.from({ length: count }, () => createSprite({ gazeX: 0, gazeY: 0 })),
     mouths: Array.from({ length: count }, () =>
