@@ -42,10 +42,7 @@ function formatMove(tile, { x, y }) {
 }
 
 function redrawTile(sprites, { runs, spriteIndex }, colorIndex) {
-  let path = '';
-  for (let index = 0; index < runs.length; index++) {
-    path += runs[index].path;
-  }
+  const path = runs.length === 1 ? runs[0].path : runs.map(run => run.path).join('');
   sprites[spriteIndex].detail = { path, colorIndex };
 }
 
