@@ -10,7 +10,7 @@ export function CardSlice({ isFirst, isLast, children }) {
     <View className="-mx-3 overflow-hidden px-3">
       <Card className={`${isFirst ? 'mt-2' : '-mt-10 pt-10'} ${isLast ? 'mb-3' : '-mb-10 pb-10'}`}>
         {children}
-        {!isLast && <View className="mb-0.5 h-px bg-border" />}
+        {!isLast && <View className="my-px h-px bg-border" />}
       </Card>
     </View>
   );

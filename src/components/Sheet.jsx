@@ -20,8 +20,8 @@ const SLIDE_IN_ANIMATION = {
 const styles = StyleSheet.create({ panel: { flexShrink: 1, marginBottom: -2 } });
 
 /**
- * A bottom sheet that is open while mounted. `children` scroll above the optional fixed `footer`.
- * It covers toasts, so errors belong inside it.
+ * A bottom sheet that is open while mounted. It covers toasts, so errors belong inside it. The
+ * optional `footer` stays fixed, except with large text, where it would hide most of `children`.
  */
 export function Sheet({ title, subtitle, badge, footer, onClose, children }) {
   const { t } = useTranslation();
@@ -66,8 +66,11 @@ export function Sheet({ title, subtitle, badge, footer, onClose, children }) {
                 </View>
                 <IconButton icon={faXmark} label={t('common.close')} onPress={onClose} />
               </View>
-              <ScrollView contentContainerClassName="gap-4 px-5 pt-1">{children}</ScrollView>
-              {footer && <View className="gap-2 px-5 pt-4">{footer}</View>}
+              <ScrollView contentContainerClassName="gap-4 px-5 pt-1">
+                {children}
+                {footer && hasLargeText && <View className="gap-2">{footer}</View>}
+              </ScrollView>
+              {footer && !hasLargeText && <View className="gap-2 px-5 pt-4">{footer}</View>}
             </View>
           </Animated.View>
         </View>

@@ -1,5 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
+export const DAYS_PER_PAGE = 14;
+
 /**
  * Groups the sorted `events` into `{ dayStart, events, counts }` for each of the newest
  * `maxDayCount` local days that have any. Days and their events are newest first.

@@ -3,6 +3,7 @@ import { i18n } from './i18n';
 
 const HOUR_MIN = 60;
 const DAY_MIN = 24 * HOUR_MIN;
+const NAP_HOURS_FROM_MIN = 4 * HOUR_MIN;
 const WHOLE_HOURS_FROM_MIN = 10 * HOUR_MIN;
 
 function isUnderOneMinute(durationMs) {
@@ -52,8 +53,23 @@ export function formatSpokenMinutes(durationMs) {
   return i18n.t('duration.minutes', { count: Math.round(durationMs / MINUTE_MS) });
 }
 
-/** Returns "<1 min", "50 min" or "180 min". */
+function formatHoursAndMinutes(totalMin) {
+  const hours = Math.floor(totalMin / HOUR_MIN);
+  const minutes = totalMin % HOUR_MIN;
+  if (hours === 0) {
+    return i18n.t('duration.minutesShort', { minutes });
+  }
+  return i18n.t(minutes === 0 ? 'duration.hoursShort' : 'duration.hoursAndMinutes', {
+    hours,
+    minutes,
+  });
+}
+
+/** Returns "<1 min", "50 min", "180 min" or "11 h 5 min". */
 export function formatNapDuration(durationMin) {
+  if (durationMin >= NAP_HOURS_FROM_MIN) {
+    return formatHoursAndMinutes(durationMin);
+  }
   const minutes = durationMin < 1 ? i18n.t('duration.underOneMinute') : durationMin;
   return i18n.t('duration.minutesShort', { minutes });
 }
@@ -63,13 +79,8 @@ export function formatElapsedTime(elapsedMin) {
   if (elapsedMin >= DAY_MIN) {
     return i18n.t('duration.days', { count: Math.floor(elapsedMin / DAY_MIN) });
   }
-  const hours = Math.floor(elapsedMin / HOUR_MIN);
-  const minutes = elapsedMin % HOUR_MIN;
-  if (hours === 0) {
-    return i18n.t('duration.minutesShort', { minutes });
+  if (elapsedMin >= WHOLE_HOURS_FROM_MIN) {
+    return i18n.t('duration.hoursShort', { hours: Math.floor(elapsedMin / HOUR_MIN) });
   }
-  if (minutes === 0 || elapsedMin >= WHOLE_HOURS_FROM_MIN) {
-    return i18n.t('duration.hoursShort', { hours });
-  }
-  return i18n.t('duration.hoursAndMinutes', { hours, minutes });
+  return formatHoursAndMinutes(elapsedMin);
 }

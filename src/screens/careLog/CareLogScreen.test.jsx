@@ -65,6 +65,12 @@ describe('the list', () => {
     expect(screen.getByRole('button', { name: '50 min' })).toHaveTextContent(/Ended Jan 8/);
   });
 
+  test("shows a night's sleep in hours and minutes", async () => {
+    await renderCareLog([buildNap('2027-01-07T19:30', '2027-01-08T06:35')]);
+
+    expect(screen.getByText('11 h 5 min')).toBeOnTheScreen();
+  });
+
   test("follows the phone's 24-hour setting", async () => {
     await renderCareLog([buildNap('2027-01-08T09:15', '2027-01-08T13:05')], {
       uses24HourClock: () => true,

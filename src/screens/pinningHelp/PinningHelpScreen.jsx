@@ -6,6 +6,7 @@ import { ErrorText } from '../../components/ErrorText';
 import { Page } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
 import { RowGroup } from '../../components/RowGroup';
+import { FIXED_CONTROL_MAX_TEXT_SCALE } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { Introduction } from './components/Introduction';
 import { StepRow } from './components/StepRow';
@@ -22,7 +23,13 @@ function SecuritySettingsButton() {
 
   return (
     <>
-      {hasOpenFailed && <ErrorText message={t('pinningHelp.openFailed')} className="text-center" />}
+      {hasOpenFailed && (
+        <ErrorText
+          message={t('pinningHelp.openFailed')}
+          className="text-center"
+          maxFontSizeMultiplier={FIXED_CONTROL_MAX_TEXT_SCALE}
+        />
+      )}
       <Button label={t('pinningHelp.openSettings')} onPress={handlePress} />
     </>
   );

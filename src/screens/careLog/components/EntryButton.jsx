@@ -30,7 +30,7 @@ export function EntryButton({ type, title, detail, time, timeDetail, reservedWid
         </View>
         {time && (
           <View className={isNarrow ? '' : 'shrink items-end'}>
-            <AppText variant={isNarrow ? 'callout' : 'body'} color="textMuted">
+            <AppText variant={isNarrow || timeDetail ? 'callout' : 'body'} color="textMuted">
               {time}
             </AppText>
             {timeDetail && <Caption text={timeDetail} />}

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { WhaleBadge } from '../../../components/art/WhaleBadge';
 import { EmptyState } from '../../../components/EmptyState';
 import { useServices } from '../../../context/ServicesContext';
-import { groupEventsByDay } from '../../../domain/careDays';
+import { DAYS_PER_PAGE, groupEventsByDay } from '../../../domain/careDays';
 import { useNow } from '../../../hooks/useNow';
 import { usePageLayout } from '../../../hooks/usePageLayout';
 import { selectCareEvents } from '../../../store/recordsSlice';
@@ -14,7 +14,6 @@ import { DayHeader } from './DayHeader';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
 
-const DAYS_PER_PAGE = 14;
 const MOUNTED_VIEWPORT_COUNT = 5;
 
 function createSection({ dayStart, events, counts }) {

@@ -19,7 +19,7 @@ export function QuickButton({ type, latestEvent, now, onPress }) {
 
   return (
     <Touchable
-      className={`min-h-16 items-center gap-0.5 rounded-[20px] px-0.5 py-3 ${hasLargeText ? '' : 'flex-1'}`}
+      className={`min-h-16 items-center gap-0.5 rounded-[20px] px-1 py-3 ${hasLargeText ? '' : 'flex-1'}`}
       style={[{ backgroundColor: isNapping ? colors.nap : colors[`${type}Tint`] }, controlStyle]}
       onPress={onPress}
     >
