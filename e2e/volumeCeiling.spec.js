@@ -44,3 +44,26 @@ test('three fingers every 250 ms in Bubbles do not reach the clip', async ({ pag
 
   expect(Math.max(...peaks)).toBeLessThan(0.95);
 });
+
+test.describe('six piano keys ten times a second, with a ceiling of 30%', () => {
+  const KEY_TOUCHES = [0, 1, 2, 3, 4, 5].map(id => ({ id, x: 195, y: 75 + 138 * id }));
+  const PIANO_OPTIONS = {
+    screenKey: 'piano',
+    ceiling: 0.3,
+    intervalMs: 100,
+    getTouches: () => KEY_TOUCHES,
+  };
+
+  test('never exceed 30% of full scale', async ({ page }) => {
+    const peaks = await recordPlay(page, { ...PIANO_OPTIONS, durationS: 10 });
+
+    expect(Math.max(...peaks)).toBeGreaterThan(0.15);
+    expect(Math.max(...peaks)).toBeLessThanOrEqual(Math.fround(0.3));
+  });
+
+  test('are silent 2 seconds after the last touch', async ({ page }) => {
+    const peaks = await recordPlay(page, { ...PIANO_OPTIONS, durationS: 2 });
+
+    expect(peaks.at(-1)).toBe(0);
+  });
+});

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import en from '../src/localization/en.json';
 
 const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3, cancel: 4 };
 
@@ -68,8 +69,8 @@ export async function openPinPad() {
 }
 
 /** Starts a session of `minutes` from Home. */
-export async function startPlay({ name = 'Bubbles', minutes = 10 } = {}) {
-  await pressButton(name);
+export async function startPlay({ screenKey = 'bubbles', minutes = 10 } = {}) {
+  await pressButton(en.playScreens[screenKey].name);
   await pressRole('radio', 'Custom');
   typeText('Minutes', String(minutes));
   await pressButton('Start');

@@ -11,14 +11,14 @@ import {
 } from '../../../test/actions';
 import { buildSession, buildSettings } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
-import { i18n } from '../../localization/i18n';
+import { getPlayScreen } from '../../domain/playScreens';
 import { SCENES } from '../../scenes/registry';
 
 const SKY_TOUCH = { id: 0, x: 40, y: 380 };
 
-async function renderPlay({ minutes = 5, name, ...options } = {}) {
+async function renderPlay({ minutes = 5, screenKey, ...options } = {}) {
   const app = await renderApp(options);
-  await startPlay({ minutes, name });
+  await startPlay({ minutes, screenKey });
   return app;
 }
 
@@ -185,11 +185,9 @@ describe('sound', () => {
     ['the ceiling is 0', { lastVolumeCeiling: 0 }],
   ])('when %s', (_title, settings) => {
     test.each(Object.keys(SCENES))('%s creates no audio context', async screenKey => {
-      const name = i18n.t(`playScreens.${screenKey}.name`);
-      const { services } = await renderPlay({
-        name,
-        records: { settings: buildSettings(settings) },
-      });
+      const ageGroupShown = getPlayScreen(screenKey).group;
+      const records = { settings: buildSettings({ ...settings, ageGroupShown }) };
+      const { services } = await renderPlay({ screenKey, records });
 
       await tapScene();
 
