@@ -3,6 +3,7 @@ import { name as appName } from '../app.json';
 import { App } from '../src/App';
 import { createPreviewServices } from './createPreviewServices';
 import { listenForCommands } from './previewCommands';
+import { retargetPointerUps } from './retargetPointerUps';
 
 const services = createPreviewServices();
 
@@ -11,5 +12,6 @@ function PreviewApp() {
 }
 
 listenForCommands(services);
+retargetPointerUps();
 AppRegistry.registerComponent(appName, () => PreviewApp);
 AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });

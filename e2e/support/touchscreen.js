@@ -22,12 +22,15 @@ export async function createTouchscreen(page) {
     return dispatchTouches(type, [...activeTouches.values()]);
   }
 
-  function endAllTouches(type) {
-    activeTouches.clear();
-    return dispatchTouches(type, []);
+  async function endAllTouches(type) {
+    if (activeTouches.size > 0) {
+      activeTouches.clear();
+      await dispatchTouches(type, []);
+    }
   }
 
   return {
+    getTouch: id => activeTouches.get(id),
     press: (...touches) => updateTouches('touchStart', touches),
     move: (...touches) => updateTouches('touchMove', touches),
     release(id) {
