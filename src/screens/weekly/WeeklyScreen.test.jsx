@@ -89,11 +89,11 @@ test('rounds the total once, not day by day', async () => {
 
 test('names the screen that held attention longest', async () => {
   await renderWeekly([
-    buildSessionAt('2027-01-04T09:00', 23),
+    buildSessionAt('2027-01-04T09:00', 23, 'ripple'),
     buildSessionAt('2027-01-05T09:00', 5, 'piano'),
   ]);
 
-  expect(screen.getByText('Bubbles')).toBeOnTheScreen();
+  expect(screen.getByText('Water Ripple')).toBeOnTheScreen();
 });
 
 test('the arrows stop at the current week', async () => {

@@ -5,13 +5,20 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { PLAY_SCREENS } from '../../../domain/playScreens';
-import { SCENES } from '../../../scenes/registry';
+import { usePageLayout } from '../../../hooks/usePageLayout';
 import { SceneCard } from '../../shared/SceneCard';
 
 const TILE_GAP = 10;
 const THREE_COLUMN_WIDTH = 560;
 const ART_HEIGHT_RATIO = 0.6;
-const WIDE_ART_HEIGHT_RATIO = 0.76;
+const FULL_WIDTH_ART_HEIGHT_RATIO = 0.37;
+
+function getColumnCount(width, hasLargeText) {
+  if (hasLargeText) {
+    return 1;
+  }
+  return width >= THREE_COLUMN_WIDTH ? 3 : 2;
+}
 
 function Tile({ screenKey, width, artHeight }) {
   const { t } = useTranslation();
@@ -29,22 +36,26 @@ function Tile({ screenKey, width, artHeight }) {
 
 /** The play screens of `ageGroup`. The first spans two columns if that fills the last row. */
 export const TileGrid = memo(function TileGridContent({ ageGroup, width }) {
-  const playScreens = PLAY_SCREENS.filter(({ key, group }) => group === ageGroup && key in SCENES);
-  const columnCount = width >= THREE_COLUMN_WIDTH ? 3 : 2;
+  const { hasLargeText } = usePageLayout();
+  const playScreens = PLAY_SCREENS.filter(({ group }) => group === ageGroup);
+  const columnCount = getColumnCount(width, hasLargeText);
   const columnWidth = Math.floor((width - TILE_GAP * (columnCount - 1)) / columnCount);
-  const hasWideTile = playScreens.length % columnCount === columnCount - 1;
+  const hasWideTile = columnCount > 1 && playScreens.length % columnCount === columnCount - 1;
 
   return (
     <View className="flex-row flex-wrap" style={{ gap: TILE_GAP }}>
       {playScreens.map(({ key }, index) => {
         const isWide = hasWideTile && index === 0;
-        const heightRatio = isWide && columnCount === 2 ? WIDE_ART_HEIGHT_RATIO : ART_HEIGHT_RATIO;
+        const isFullWidth = columnCount === (isWide ? 2 : 1);
+        const artHeight = isFullWidth
+          ? width * FULL_WIDTH_ART_HEIGHT_RATIO
+          : columnWidth * ART_HEIGHT_RATIO;
         return (
           <Tile
             key={key}
             screenKey={key}
             width={isWide ? 2 * columnWidth + TILE_GAP : columnWidth}
-            artHeight={Math.round(columnWidth * heightRatio)}
+            artHeight={Math.round(artHeight)}
           />
         );
       })}

@@ -20,7 +20,7 @@ export function TopScreenCard({ screenKey, countedMs }) {
     >
       <View
         aria-hidden
-        className={`overflow-hidden rounded-[14px] ${isVeryNarrow ? 'aspect-[5/2]' : 'aspect-[5/3] w-[37%]'}`}
+        className={`overflow-hidden rounded-[14px] ${isVeryNarrow ? 'aspect-[5/2]' : 'h-[72px] w-[118px] max-w-[38%]'}`}
       >
         <TileArt highContrast={highContrast} />
       </View>

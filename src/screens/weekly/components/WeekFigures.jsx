@@ -20,13 +20,13 @@ function getTrendIcon(changePercent) {
 }
 
 function FigureCard({ icon, value, valueVariant = 'title', caption }) {
-  const { isVeryNarrow, hasLargeText } = usePageLayout();
+  const { isNarrow, hasLargeText } = usePageLayout();
   return (
     <Card
       accessible
       role="group"
       aria-label={`${value}, ${caption}`}
-      className={`p-[18px] ${isVeryNarrow ? 'flex-row items-center gap-3.5' : 'flex-1 justify-between gap-2'}`}
+      className={`p-[18px] ${isNarrow ? 'flex-row items-center gap-3.5' : 'flex-1 justify-between gap-2'}`}
     >
       {!hasLargeText && <IconBadge icon={icon} />}
       <View className="shrink">
@@ -41,11 +41,11 @@ function FigureCard({ icon, value, valueVariant = 'title', caption }) {
 
 export function WeekFigures({ week: { totalMs, previousTotalMs, changePercent }, isCurrentWeek }) {
   const { t } = useTranslation();
-  const { isVeryNarrow } = usePageLayout();
+  const { isNarrow } = usePageLayout();
   const previousTotalKey = isCurrentWeek ? 'weekly.lastWeekTotal' : 'weekly.weekBeforeTotal';
 
   return (
-    <View className={`gap-3 ${isVeryNarrow ? 'flex-col' : 'flex-row'}`}>
+    <View className={`gap-3 ${isNarrow ? 'flex-col' : 'flex-row'}`}>
       <FigureCard icon={faClock} value={formatMinutes(totalMs)} caption={t('weekly.total')} />
       {changePercent === null ? (
         <FigureCard
