@@ -11,12 +11,12 @@ async function drawStroke() {
 }
 
 test.each([
-  ['Glow', /Calm/],
-  ['Finger Paint', /Playful/],
-])('drawing in %s writes nothing to storage between heartbeats', async (name, tabName) => {
+  ['glow', /Calm/],
+  ['fingerpaint', /Playful/],
+])('drawing in %s writes nothing to storage between heartbeats', async (screenKey, tabName) => {
   const { storage, phone } = await renderApp();
   await pressRole('tab', tabName);
-  await startPlay({ name });
+  await startPlay({ screenKey });
   const setSpy = jest.spyOn(storage, 'set');
 
   await drawStroke();
