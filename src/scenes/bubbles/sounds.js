@@ -1,6 +1,7 @@
 import { synthesizeChime } from '../../audio/chime';
 import { createDecay, createGlide, createSwell } from '../../audio/contours';
 import { NOTE_HZ } from '../../audio/notes';
+import { createPitchedSounds } from '../../audio/pitchedSounds';
 import { synthesizeSound } from '../../audio/synthesis';
 import { BLOW_NOTES, POP_NOTES, STREAM_NOTES } from './touches.worklet';
 
@@ -75,16 +76,10 @@ function synthesizeDuckSqueak(sampleRate) {
   });
 }
 
-function createPitchedSounds(namePrefix, notes, synthesize) {
-  return Object.fromEntries(
-    notes.map(note => [namePrefix + note, sampleRate => synthesize(sampleRate, NOTE_HZ[note])]),
-  );
-}
-
 export const sounds = {
-  ...createPitchedSounds('pop', POP_NOTES, synthesizePop),
-  ...createPitchedSounds('blow', BLOW_NOTES, synthesizeBlow),
-  ...createPitchedSounds('stream', STREAM_NOTES, synthesizeStreamBlip),
+  ...createPitchedSounds(POP_NOTES, synthesizePop, 'pop'),
+  ...createPitchedSounds(BLOW_NOTES, synthesizeBlow, 'blow'),
+  ...createPitchedSounds(STREAM_NOTES, synthesizeStreamBlip, 'stream'),
   whale: synthesizeWhaleCall,
   star: sampleRate => synthesizeChime(sampleRate, [NOTE_HZ.C6, NOTE_HZ.E6, NOTE_HZ.G6]),
   fish: synthesizeFishDive,

@@ -1,6 +1,6 @@
 import { createDecay, createGlide, createSwell } from '../../audio/contours';
+import { createPitchedSounds } from '../../audio/pitchedSounds';
 import { synthesizeSound } from '../../audio/synthesis';
-import { createPitchedSounds } from '../trails/pitchedSounds';
 import { SMEAR_NOTES } from './blobs.worklet';
 import { DAB_NOTES } from './simulation.worklet';
 
@@ -43,6 +43,6 @@ function synthesizeSmear(sampleRate, frequencyHz) {
 }
 
 export const sounds = {
-  ...createPitchedSounds('dab', DAB_NOTES, synthesizeDab),
-  ...createPitchedSounds('smear', SMEAR_NOTES, synthesizeSmear),
+  ...createPitchedSounds(DAB_NOTES, synthesizeDab, 'dab'),
+  ...createPitchedSounds(SMEAR_NOTES, synthesizeSmear, 'smear'),
 };

@@ -1,8 +1,8 @@
 import { synthesizeChime } from '../../audio/chime';
 import { NOTE_HZ } from '../../audio/notes';
+import { createPitchedSounds } from '../../audio/pitchedSounds';
 import { synthesizeSound } from '../../audio/synthesis';
 import { FULL_TURN } from '../engine/math.worklet';
-import { createPitchedSounds } from '../trails/pitchedSounds';
 import { SHIMMER_NOTES, TWINKLE_NOTES } from './lights.worklet';
 
 const TREMOLO_HZ = 11;
@@ -41,7 +41,7 @@ function synthesizeTwinkle(sampleRate, frequencyHz) {
 }
 
 export const sounds = {
-  ...createPitchedSounds('shimmer', SHIMMER_NOTES, synthesizeShimmer),
-  ...createPitchedSounds('twinkle', TWINKLE_NOTES, synthesizeTwinkle),
+  ...createPitchedSounds(SHIMMER_NOTES, synthesizeShimmer, 'shimmer'),
+  ...createPitchedSounds(TWINKLE_NOTES, synthesizeTwinkle, 'twinkle'),
   firefly: sampleRate => synthesizeChime(sampleRate, [NOTE_HZ.G5, NOTE_HZ.D6, NOTE_HZ.C6], 0.11),
 };

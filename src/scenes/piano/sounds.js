@@ -1,5 +1,6 @@
 import { createDecay } from '../../audio/contours';
 import { NOTE_HZ } from '../../audio/notes';
+import { createPitchedSounds } from '../../audio/pitchedSounds';
 import { synthesizeSound } from '../../audio/synthesis';
 import { KEY_NOTES, NOTE_DURATION_S } from './scale.worklet';
 
@@ -25,13 +26,11 @@ function createHarmonic(fundamentalHz, { ratio, peak, decayS, durationS }) {
   };
 }
 
-function synthesizeNote(sampleRate, note) {
+function synthesizeNote(sampleRate, frequencyHz) {
   return synthesizeSound(sampleRate, {
     durationS: NOTE_DURATION_S,
-    tones: HARMONICS.map(harmonic => createHarmonic(NOTE_HZ[note], harmonic)),
+    tones: HARMONICS.map(harmonic => createHarmonic(frequencyHz, harmonic)),
   });
 }
 
-export const sounds = Object.fromEntries(
-  KEY_NOTES.map(note => [note, sampleRate => synthesizeNote(sampleRate, note)]),
-);
+export const sounds = createPitchedSounds(KEY_NOTES, synthesizeNote);

@@ -1,8 +1,8 @@
 import { createDecay, createSwell } from '../../audio/contours';
 import { NOTE_HZ } from '../../audio/notes';
+import { createPitchedSounds } from '../../audio/pitchedSounds';
 import { synthesizeSound } from '../../audio/synthesis';
 import { easeInOut, lerp } from '../engine/math.worklet';
-import { createPitchedSounds } from '../trails/pitchedSounds';
 import { DRIP_NOTES, DROP_NOTES } from './touches.worklet';
 
 /** The tone of a drop's air bubble, which rises an octave to `frequencyHz` as it surfaces. */
@@ -48,8 +48,8 @@ function synthesizePadPlop(sampleRate) {
 }
 
 export const sounds = {
-  ...createPitchedSounds('drop', DROP_NOTES, synthesizeDrop),
-  ...createPitchedSounds('drip', DRIP_NOTES, synthesizeDrip),
+  ...createPitchedSounds(DROP_NOTES, synthesizeDrop, 'drop'),
+  ...createPitchedSounds(DRIP_NOTES, synthesizeDrip, 'drip'),
   fish: synthesizeFishGurgle,
   pad: synthesizePadPlop,
 };

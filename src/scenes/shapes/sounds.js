@@ -1,5 +1,6 @@
 import { createDecay, createGlide } from '../../audio/contours';
 import { NOTE_HZ } from '../../audio/notes';
+import { createPitchedSounds } from '../../audio/pitchedSounds';
 import { synthesizeSound } from '../../audio/synthesis';
 import { STEP_NOTES } from './touches.worklet';
 
@@ -32,8 +33,6 @@ function synthesizeFlutter(sampleRate) {
 }
 
 export const sounds = {
-  ...Object.fromEntries(
-    STEP_NOTES.map(note => [note, sampleRate => synthesizeStepNote(sampleRate, NOTE_HZ[note])]),
-  ),
+  ...createPitchedSounds(STEP_NOTES, synthesizeStepNote),
   flutter: synthesizeFlutter,
 };
