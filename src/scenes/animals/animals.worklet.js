@@ -1,6 +1,6 @@
 'worklet';
 
-import { clamp } from '../engine/math.worklet';
+import { moveValueToward } from '../engine/math.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
 import { createSprite } from '../engine/sprites.worklet';
 import { stepEyes, stepGaze } from '../shared/faces.worklet';
@@ -84,7 +84,7 @@ function stepMouth(state, animal, deltaS) {
   const call = CALLS[SPECIES[animal.index].callName];
   const opening = getMouthOpening(call, state.unscaledTimeS - animal.callStartS);
   const maxChange = deltaS / state.motion.speedScale / MOUTH_TRAVEL_S;
-  animal.mouthOpening += clamp(opening - animal.mouthOpening, -maxChange, maxChange);
+  animal.mouthOpening = moveValueToward(animal.mouthOpening, opening, maxChange);
 }
 
 export function stepAnimal(state, animal, deltaS) {

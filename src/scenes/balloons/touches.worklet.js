@@ -1,6 +1,6 @@
 'worklet';
 
-import { clamp } from '../engine/math.worklet';
+import { clamp, getItemAtRatio } from '../engine/math.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
 import { startReaction } from '../shared/reactiveFace.worklet';
 import {
@@ -22,8 +22,8 @@ const SQUEEZE_SPEED = 2.5;
 const POP_IMMUNITY_S = 0.34;
 
 function getPopSoundName({ size }) {
-  const sizeRatio = clamp((size - MIN_BALLOON_SIZE) / (MAX_BALLOON_SIZE - MIN_BALLOON_SIZE), 0, 1);
-  return POP_SOUND_NAMES[Math.round(sizeRatio * (POP_SOUND_NAMES.length - 1))];
+  const sizeRatio = (size - MIN_BALLOON_SIZE) / (MAX_BALLOON_SIZE - MIN_BALLOON_SIZE);
+  return getItemAtRatio(POP_SOUND_NAMES, sizeRatio);
 }
 
 function canPopBalloon(state, balloon) {

@@ -1,8 +1,9 @@
 'worklet';
 
-import { advanceAlongPath, getDistance } from '../engine/math.worklet';
-import { getRandom, getRandomIndex } from '../engine/random.worklet';
+import { getDistance, getItemAtRatio } from '../engine/math.worklet';
+import { getRandom, getRandomItem } from '../engine/random.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
+import { spawnAlongDrag, startDrag, traverseDrag } from '../shared/drags.worklet';
 import {
   findBubbleAt,
   findLargeBubbleById,
@@ -31,8 +32,7 @@ function popBubbleAt(state, point) {
   }
   bubble.isActive = false;
   spawnBurst(state, bubble);
-  const noteIndex = Math.round((bubble.radius / MAX_BUBBLE_RADIUS) * (POP_NOTES.length - 1));
-  requestSound(state, `pop${POP_NOTES[noteIndex]}`);
+  requestSound(state, `pop${getItemAtRatio(POP_NOTES, bubble.radius / MAX_BUBBLE_RADIUS)}`);
 
   const toy = findToyInBubble(state, bubble);
   if (toy) {
@@ -52,7 +52,7 @@ function blowBubble(state, pointer) {
     targetRadius: MAX_BUBBLE_RADIUS,
   });
   pointer.bubbleId = bubble.id;
-  requestSound(state, `blow${BLOW_NOTES[getRandomIndex(state, BLOW_NOTES.length)]}`);
+  requestSound(state, `blow${getRandomItem(state, BLOW_NOTES)}`);
 }
 
 function releaseBubble(state, pointer) {
@@ -77,12 +77,12 @@ function blowStreamBubble(state, { x, y }) {
     velocityY: getRandom(state, -50, 30),
   });
   if (state.lastBubbleId % 2 === 0) {
-    requestSound(state, `stream${STREAM_NOTES[getRandomIndex(state, STREAM_NOTES.length)]}`);
+    requestSound(state, `stream${getRandomItem(state, STREAM_NOTES)}`);
   }
 }
 
 export function handleTouchDown(state, pointer) {
-  pointer.pathPoint = { x: pointer.x, y: pointer.y };
+  startDrag(pointer);
   if (popBubbleAt(state, pointer)) {
     pointer.mode = 'popping';
   } else if (isOnWhale(state, pointer)) {
@@ -95,15 +95,14 @@ export function handleTouchDown(state, pointer) {
 }
 
 export function handleTouchMove(state, pointer) {
-  if (pointer.mode === 'inflating' && getDistance(pointer.pathPoint, pointer) > DRAG_THRESHOLD) {
+  if (pointer.mode === 'inflating' && getDistance(pointer.dragPoint, pointer) > DRAG_THRESHOLD) {
     releaseBubble(state, pointer);
     pointer.mode = 'streaming';
   }
   if (pointer.mode === 'popping') {
-    advanceAlongPath(pointer.pathPoint, pointer, SWEEP_SPACING, point => popBubbleAt(state, point));
+    traverseDrag(state, pointer, SWEEP_SPACING, popBubbleAt);
   } else if (pointer.mode === 'streaming') {
-    const spacing = STREAM_SPACING / state.motion.particleScale;
-    advanceAlongPath(pointer.pathPoint, pointer, spacing, point => blowStreamBubble(state, point));
+    spawnAlongDrag(state, pointer, STREAM_SPACING, blowStreamBubble);
   }
 }
 

@@ -6,7 +6,7 @@ import {
   getDampedOscillation,
   getSpringProgress,
 } from '../engine/math.worklet';
-import { getRandom, getRandomIndex } from '../engine/random.worklet';
+import { getRandom, getRandomItem } from '../engine/random.worklet';
 import { spawnSprite } from '../engine/sprites.worklet';
 import { findLargeBubbleById } from './bubbles.worklet';
 import { getSeaSurfaceY } from './scenery.worklet';
@@ -44,7 +44,7 @@ export function tryInsertToy(state, bubble) {
   bubble.hasTriedToy = true;
   const freeToys = state.sprites.toys.filter(toy => !toy.isActive);
   if (freeToys.length > 0 && getRandom(state, 0, 1) < TOY_PROBABILITY) {
-    insertToy(state, freeToys[getRandomIndex(state, freeToys.length)], bubble);
+    insertToy(state, getRandomItem(state, freeToys), bubble);
   }
 }
 

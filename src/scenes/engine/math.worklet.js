@@ -10,19 +10,26 @@ export function lerp(start, end, progress) {
   return start + (end - start) * progress;
 }
 
+/** Returns the item nearest to `ratio`, where 0 is the first of `items` and 1 the last. */
+export function getItemAtRatio(items, ratio) {
+  return items[Math.round(clamp(ratio, 0, 1) * (items.length - 1))];
+}
+
 export function getDistance(first, second) {
   const deltaX = first.x - second.x;
   const deltaY = first.y - second.y;
   return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
-/** Moves `point` toward `target` in whole steps of `spacing`, and calls `visitPoint` after each. */
-export function advanceAlongPath(point, target, spacing, visitPoint) {
-  for (let distance = getDistance(point, target); distance >= spacing; distance -= spacing) {
-    point.x = lerp(point.x, target.x, spacing / distance);
-    point.y = lerp(point.y, target.y, spacing / distance);
-    visitPoint(point);
-  }
+/** Moves `point` by the fraction `progress` of its distance to `target`. */
+export function movePointToward(point, target, progress) {
+  point.x += (target.x - point.x) * progress;
+  point.y += (target.y - point.y) * progress;
+}
+
+/** Returns `value` moved by at most `maxStep` toward `target`, which it reaches exactly. */
+export function moveValueToward(value, target, maxStep) {
+  return Math.min(Math.max(target, value - maxStep), value + maxStep);
 }
 
 /** Returns `value` moved toward `target`. The gap shrinks by a factor of e every 1 / `rate` seconds. */

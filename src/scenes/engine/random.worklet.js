@@ -12,6 +12,10 @@ export function getRandomIndex(state, length) {
   return Math.floor(getRandom(state, 0, length));
 }
 
+export function getRandomItem(state, items) {
+  return items[getRandomIndex(state, items.length)];
+}
+
 export function createSeed() {
   return Math.floor(Math.random() * MODULUS);
 }

@@ -1,6 +1,6 @@
 'worklet';
 
-import { approachTarget, clamp, getSpringProgress, lerp } from '../engine/math.worklet';
+import { approachTarget, getItemAtRatio, getSpringProgress, lerp } from '../engine/math.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
 import { setScale } from '../engine/sprites.worklet';
 import {
@@ -36,8 +36,7 @@ export function stepLight(state, light, deltaS) {
     shedSparkle(state, light);
   }
   if (hasCrossedSpacing(light, TWINKLE_SPACING)) {
-    const noteIndex = Math.round(clamp(light.y / state.height, 0, 1) * (TWINKLE_NOTES.length - 1));
-    requestDragSound(state, `twinkle${TWINKLE_NOTES[noteIndex]}`);
+    requestDragSound(state, `twinkle${getItemAtRatio(TWINKLE_NOTES, light.y / state.height)}`);
   }
   if (light.isHeld) {
     const restingSize = MAX_LIGHT_SIZE + 0.15 * Math.sin(2.4 * light.ageS);

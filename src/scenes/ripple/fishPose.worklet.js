@@ -1,6 +1,6 @@
 'worklet';
 
-import { approachTarget, clamp, easeInOut } from '../engine/math.worklet';
+import { approachTarget, easeInOut, moveValueToward } from '../engine/math.worklet';
 import { setSquashedScale } from '../engine/sprites.worklet';
 import { stepSpring } from '../shared/springs.worklet';
 
@@ -29,8 +29,7 @@ function turnFishParts(sprites, fish, facing) {
 export function poseFish(state, fish, deltaS) {
   const isGreeting = state.timeS < fish.greetingEndS;
   const greeting = stepSpring(fish.greeting, isGreeting ? 1 : 0, deltaS);
-  const maxYawStep = YAW_RATE * deltaS;
-  fish.yaw += clamp((isGreeting ? 0 : fish.direction) - fish.yaw, -maxYawStep, maxYawStep);
+  fish.yaw = moveValueToward(fish.yaw, isGreeting ? 0 : fish.direction, YAW_RATE * deltaS);
   fish.pitch = approachTarget(fish.pitch, fish.targetPitch, 5, deltaS);
   fish.tailPhase += (4 + 0.07 * Math.hypot(fish.velocityX, fish.velocityY)) * deltaS;
 

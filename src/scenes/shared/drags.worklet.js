@@ -1,21 +1,21 @@
 'worklet';
 
-import { getDistance, lerp } from '../engine/math.worklet';
+import { getDistance, movePointToward } from '../engine/math.worklet';
 
 export function startDrag(pointer) {
-  pointer.lastSpawnPoint = { x: pointer.x, y: pointer.y };
+  pointer.dragPoint = { x: pointer.x, y: pointer.y };
 }
 
-/**
- * Calls `spawnAt(state, point)` once per `fullSpacing` units that `pointer` has moved since
- * `startDrag`. Reduce motion widens the spacing.
- */
-export function spawnAlongDrag(state, pointer, fullSpacing, spawnAt) {
-  const spacing = fullSpacing / state.motion.particleScale;
-  const point = pointer.lastSpawnPoint;
+/** Calls `visitPoint(state, point)` once per `spacing` units that `pointer` moves after `startDrag`. */
+export function traverseDrag(state, pointer, spacing, visitPoint) {
+  const point = pointer.dragPoint;
   for (let distance = getDistance(point, pointer); distance >= spacing; distance -= spacing) {
-    point.x = lerp(point.x, pointer.x, spacing / distance);
-    point.y = lerp(point.y, pointer.y, spacing / distance);
-    spawnAt(state, point);
+    movePointToward(point, pointer, spacing / distance);
+    visitPoint(state, point);
   }
+}
+
+/** `traverseDrag` for particles, whose spacing reduce motion widens. */
+export function spawnAlongDrag(state, pointer, fullSpacing, spawnParticle) {
+  traverseDrag(state, pointer, fullSpacing / state.motion.particleScale, spawnParticle);
 }

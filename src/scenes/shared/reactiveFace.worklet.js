@@ -1,6 +1,6 @@
 'worklet';
 
-import { clamp, getBlinkScale, getDistance } from '../engine/math.worklet';
+import { getBlinkScale, getDistance, moveValueToward } from '../engine/math.worklet';
 import { createSprite } from '../engine/sprites.worklet';
 
 const REACTION_DURATION_S = 0.7;
@@ -28,18 +28,14 @@ export function startReaction(state, character, point) {
   state.sprites.mouths[character.index].closeAtS = state.timeS + REACTION_DURATION_S;
 }
 
-// A linear step reaches `target` exactly, so a face at rest costs no native update.
-function moveToward(value, target, maxStep) {
-  return clamp(target, value - maxStep, value + maxStep);
-}
-
+// Linear steps reach their targets exactly, so a face at rest costs no native update.
 export function stepFace(state, { index }, deltaS) {
   const eyes = state.sprites.eyes[index];
   const mouth = state.sprites.mouths[index];
   const reaction = state.timeS < mouth.closeAtS ? 1 : 0;
-  eyes.x = moveToward(eyes.x, reaction * eyes.gazeX, GAZE_SPEED * deltaS);
-  eyes.y = moveToward(eyes.y, reaction * eyes.gazeY, GAZE_SPEED * deltaS);
+  eyes.x = moveValueToward(eyes.x, reaction * eyes.gazeX, GAZE_SPEED * deltaS);
+  eyes.y = moveValueToward(eyes.y, reaction * eyes.gazeY, GAZE_SPEED * deltaS);
   eyes.scaleY = getBlinkScale(state.timeS + 0.9 * index, 3.4 + 0.17 * index);
-  mouth.scaleY = moveToward(mouth.scaleY, reaction, deltaS / MOUTH_OPEN_DURATION_S);
+  mouth.scaleY = moveValueToward(mouth.scaleY, reaction, deltaS / MOUTH_OPEN_DURATION_S);
   mouth.opacity = Math.min(3 * mouth.scaleY, 1);
 }

@@ -1,6 +1,6 @@
 'worklet';
 
-import { approachTarget, getDistance } from '../engine/math.worklet';
+import { approachTarget, getDistance, movePointToward } from '../engine/math.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
 import { createSprite, spawnSprite } from '../engine/sprites.worklet';
 import { endStroke, extendStroke, getFadeProgress, startStroke } from './trail.worklet';
@@ -82,11 +82,6 @@ export function assignBrush(state, pointer) {
   state.nextBrushIndex = brush.index + 1;
   pointer.brushIndex = brush.index;
   return brush;
-}
-
-function movePointToward(point, target, progress) {
-  point.x += (target.x - point.x) * progress;
-  point.y += (target.y - point.y) * progress;
 }
 
 /**
