@@ -1,13 +1,8 @@
 'worklet';
 
-import { createPool, createSprite, stepPool } from '../engine/sprites.worklet';
+import { createParts, createPool, createSprite, stepPool } from '../engine/sprites.worklet';
 import { createClouds, stepCloud } from '../shared/clouds.worklet';
-import {
-  createFacePools,
-  createGazeTarget,
-  createParts,
-  setGazeTarget,
-} from '../shared/faces.worklet';
+import { createFacePools, createGazeTarget, setGazeTarget } from '../shared/faces.worklet';
 import { stepFloater } from '../shared/floaters.worklet';
 import { createAnimals, startNextWave, stepAnimal, touchAnimal } from './animals.worklet';
 import { getQuadrantIndex, isNearBorder } from './layout.worklet';

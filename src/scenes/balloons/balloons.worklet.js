@@ -11,8 +11,8 @@ import {
   lerp,
 } from '../engine/math.worklet';
 import { getRandom } from '../engine/random.worklet';
-import { setSquashedScale } from '../engine/sprites.worklet';
-import { findSurplusSprite, spawnLeastRecentSprite } from '../shared/indexedPool.worklet';
+import { findSurplusSprite, setSquashedScale } from '../engine/sprites.worklet';
+import { spawnLeastRecentSprite } from '../shared/indexedPool.worklet';
 import { startReaction } from '../shared/reactiveFace.worklet';
 import { createSpring, stepSpring } from '../shared/springs.worklet';
 import { KNOT_OFFSET, STRING_LENGTH } from './strings.worklet';

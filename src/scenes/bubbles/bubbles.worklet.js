@@ -9,7 +9,7 @@ import {
   getSpringProgress,
 } from '../engine/math.worklet';
 import { getRandom } from '../engine/random.worklet';
-import { setSquashedScale, spawnSprite } from '../engine/sprites.worklet';
+import { findSurplusSprite, setSquashedScale, spawnSprite } from '../engine/sprites.worklet';
 
 export const BUBBLE_ART_RADIUS = 50;
 export const MAX_BUBBLE_RADIUS = 95;
@@ -24,20 +24,13 @@ const SPARE_SPRITE_COUNT = 4;
 const DRAG_RATE = 1.5;
 const GROWTH_RATE = 1.1;
 
-function getRemainingS(bubble) {
-  return bubble.lifetimeS - bubble.ageS;
-}
-
-// Deflating the oldest bubble before the pool is full means that none has to vanish at once.
+/** Makes room in `pool` for one more bubble. */
 function deflateSurplusBubble(pool) {
-  const liveBubbles = pool.filter(bubble => bubble.isActive && !bubble.isDeflating);
-  const freeBubbles = liveBubbles.filter(bubble => !bubble.isHeld);
-  if (liveBubbles.length >= pool.length - SPARE_SPRITE_COUNT && freeBubbles.length > 0) {
-    const oldest = freeBubbles.reduce((older, bubble) =>
-      bubble.ageS > older.ageS ? bubble : older,
-    );
-    oldest.isDeflating = true;
-    oldest.lifetimeS = Math.min(oldest.lifetimeS, oldest.ageS + DEFLATE_DURATION_S);
+  const intactBubbles = pool.filter(({ isActive, isDeflating }) => isActive && !isDeflating);
+  const bubble = findSurplusSprite(intactBubbles, pool.length - SPARE_SPRITE_COUNT - 1);
+  if (bubble) {
+    bubble.isDeflating = true;
+    bubble.lifetimeS = Math.min(bubble.lifetimeS, bubble.ageS + DEFLATE_DURATION_S);
   }
 }
 
@@ -97,7 +90,7 @@ export function stepBubble(state, bubble, deltaS) {
   }
   bubble.radius = approachTarget(bubble.radius, bubble.targetRadius, GROWTH_RATE, deltaS);
 
-  const remainingS = getRemainingS(bubble);
+  const remainingS = bubble.lifetimeS - bubble.ageS;
   const inflation =
     (0.3 + 0.7 * getSpringProgress(bubble.ageS)) * easeInOut(remainingS / DEFLATE_DURATION_S);
   const wobble =

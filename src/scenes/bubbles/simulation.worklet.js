@@ -1,7 +1,7 @@
 'worklet';
 
 import { getParticleCount } from '../engine/motion.worklet';
-import { createPool, createSprite, stepPool } from '../engine/sprites.worklet';
+import { createParts, createPool, createSprite, stepPool } from '../engine/sprites.worklet';
 import { createClouds, stepCloud } from '../shared/clouds.worklet';
 import { spawnBubble, stepBubble } from './bubbles.worklet';
 import { stepDroplets, stepRing, stepSplash } from './bursts.worklet';
@@ -27,10 +27,10 @@ function createState(state) {
       clouds: createClouds(state, CLOUDS),
       waves: createWaves(),
       whale: [createWhale(state)],
-      whaleTail: [createSprite()],
-      whaleFin: [createSprite()],
-      whaleEye: [createSprite()],
-      whaleMouth: [createSprite()],
+      whaleTail: createParts(1),
+      whaleFin: createParts(1),
+      whaleEye: createParts(1),
+      whaleMouth: createParts(1),
       toys: TOY_KINDS.map(kind => createSprite({ kind, isActive: false })),
       splashes: createPool(2),
       smallBubbles: createPool(24),

@@ -7,7 +7,7 @@ import {
   getSpringProgress,
 } from '../engine/math.worklet';
 import { getRandom, getRandomItem } from '../engine/random.worklet';
-import { spawnSprite } from '../engine/sprites.worklet';
+import { activateSprite, spawnSprite } from '../engine/sprites.worklet';
 import { findLargeBubbleById } from './bubbles.worklet';
 import { getSeaSurfaceY } from './scenery.worklet';
 
@@ -27,7 +27,7 @@ const OFFSCREEN_MARGIN = 70;
 /** Puts the inactive sprite `toy` in `bubble`, facing the wider side of the screen. */
 export function insertToy(state, toy, bubble) {
   bubble.hasTriedToy = true;
-  spawnSprite([toy], {
+  activateSprite(toy, {
     phase: 'inBubble',
     bubbleId: bubble.id,
     direction: bubble.x < state.width / 2 ? 1 : -1,

@@ -1,8 +1,7 @@
 'worklet';
 
-import { createPool, createSprite, stepPool } from '../engine/sprites.worklet';
+import { createParts, createPool, createSprite, stepPool } from '../engine/sprites.worklet';
 import { spawnAlongDrag, startDrag } from '../shared/drags.worklet';
-import { createParts } from '../shared/faces.worklet';
 import { createGradients, createWashes, stepGradients, stepWash } from './background.worklet';
 import { moveLight, releaseLight, spawnLight, stepLight } from './lights.worklet';
 import {

@@ -1,4 +1,4 @@
-import { createSprite, spawnSprite } from './sprites.worklet';
+import { createParts, createSprite, findSurplusSprite, spawnSprite } from './sprites.worklet';
 
 function getSpawnedIndex(fieldsBySprite) {
   const pool = fieldsBySprite.map(fields => createSprite(fields));
@@ -15,4 +15,18 @@ test('a full pool recycles its oldest sprite', () => {
 
 test('a full pool skips a held sprite', () => {
   expect(getSpawnedIndex([{ ageS: 9, isHeld: true }, { ageS: 1 }, { ageS: 4 }])).toBe(2);
+});
+
+test('the surplus sprite is the oldest that is not held', () => {
+  const sprites = [{ ageS: 1 }, { ageS: 9, isHeld: true }, { ageS: 5 }].map(createSprite);
+
+  expect(sprites.indexOf(findSurplusSprite(sprites, 2))).toBe(2);
+});
+
+test('there is no surplus sprite at maxCount', () => {
+  expect(findSurplusSprite(createParts(3), 3)).toBeUndefined();
+});
+
+test('there is no surplus sprite if all are held', () => {
+  expect(findSurplusSprite([createSprite({ isHeld: true })], 0)).toBeUndefined();
 });

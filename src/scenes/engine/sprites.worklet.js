@@ -25,6 +25,15 @@ export function createPool(size, fields) {
   return Array.from({ length: size }, () => createSprite({ isActive: false, ...fields }));
 }
 
+/** Returns `count` visible sprites at their anchors, such as one body part for each character. */
+export function createParts(count) {
+  return Array.from({ length: count }, () => createSprite());
+}
+
+export function hasInactiveSprite(pool) {
+  return pool.some(sprite => !sprite.isActive);
+}
+
 function findReusableSprite(pool) {
   let oldest = pool[0];
   for (const sprite of pool) {
@@ -38,9 +47,26 @@ function findReusableSprite(pool) {
   return oldest;
 }
 
+/**
+ * Returns the oldest of `activeSprites` that isn't held, if there are more than `maxCount`.
+ * Animating it out before the pool is full means that no visible sprite has to be recycled.
+ */
+export function findSurplusSprite(activeSprites, maxCount) {
+  if (activeSprites.length <= maxCount) {
+    return undefined;
+  }
+  const oldest = findReusableSprite(activeSprites);
+  return oldest.isHeld ? undefined : oldest;
+}
+
+/** Resets the pose and age of `sprite`, gives it `fields`, and returns it. */
+export function activateSprite(sprite, fields) {
+  return Object.assign(sprite, createSprite(fields));
+}
+
 /** Activates a sprite of `pool` with `fields`. A full pool recycles its oldest that isn't held. */
 export function spawnSprite(pool, fields) {
-  return Object.assign(findReusableSprite(pool), createSprite(fields));
+  return activateSprite(findReusableSprite(pool), fields);
 }
 
 /** Calls `stepSprite(state, sprite, deltaS)` for each active sprite of `pool`. */

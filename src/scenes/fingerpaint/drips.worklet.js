@@ -9,7 +9,7 @@ import {
   lerp,
 } from '../engine/math.worklet';
 import { getRandom, getRandomIndex } from '../engine/random.worklet';
-import { createSprite, setSquashedScale, spawnSprite } from '../engine/sprites.worklet';
+import { activateSprite, createSprite, setSquashedScale } from '../engine/sprites.worklet';
 import { COLOR_COUNT, releaseBrush, spawnBrush } from '../trails/brushes.worklet';
 import { initializeBlob } from './blobs.worklet';
 
@@ -42,7 +42,7 @@ function releaseDrop(state, drip) {
     return;
   }
   drip.ageS = 0;
-  spawnSprite([drop], {
+  activateSprite(drop, {
     colorIndex: drip.index,
     startX: drip.x,
     landingX: clamp(drip.x, EDGE_MARGIN, state.width - EDGE_MARGIN),

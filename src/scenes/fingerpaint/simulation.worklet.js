@@ -2,7 +2,7 @@
 
 import { getRandom } from '../engine/random.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
-import { createPool, createSprite, stepPool } from '../engine/sprites.worklet';
+import { createParts, createPool, stepPool } from '../engine/sprites.worklet';
 import {
   assignBrush,
   COLOR_COUNT,
@@ -59,7 +59,7 @@ function createState(state) {
       tiles: createPool(TILE_COUNT),
       splats: createPool(brushes.length),
       brushes,
-      eyes: brushes.map(() => createSprite()),
+      eyes: createParts(brushes.length),
       drops: createPool(COLOR_COUNT),
       drips: createDrips(state),
     },

@@ -2,8 +2,9 @@
 
 import { easeInOut, lerp } from '../engine/math.worklet';
 import { getRandom } from '../engine/random.worklet';
+import { findSurplusSprite } from '../engine/sprites.worklet';
 import { getAreaScale } from '../shared/areaScale.worklet';
-import { findSurplusSprite, spawnLeastRecentSprite } from '../shared/indexedPool.worklet';
+import { spawnLeastRecentSprite } from '../shared/indexedPool.worklet';
 
 const BLOOM_KINDS = ['ring', 'star', 'heart'];
 const MAX_LIVE_COUNT = 10;

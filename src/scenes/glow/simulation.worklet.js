@@ -1,6 +1,6 @@
 'worklet';
 
-import { createPool, createSprite, stepPool } from '../engine/sprites.worklet';
+import { createParts, createPool, stepPool } from '../engine/sprites.worklet';
 import {
   createBrushes,
   createBrushState,
@@ -40,10 +40,10 @@ function createState(state) {
       bursts: createPool(6),
       sparkles: createPool(12),
       firefly: [createFirefly()],
-      fireflyHalo: [createSprite()],
-      fireflyWings: [createSprite()],
-      fireflyBody: [createSprite()],
-      fireflyEyes: [createSprite()],
+      fireflyHalo: createParts(1),
+      fireflyWings: createParts(1),
+      fireflyBody: createParts(1),
+      fireflyEyes: createParts(1),
     },
   };
 }

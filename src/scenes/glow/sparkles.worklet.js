@@ -2,18 +2,14 @@
 
 import { easeInOut, easeOut, FULL_TURN, lerp } from '../engine/math.worklet';
 import { getRandom } from '../engine/random.worklet';
-import { setScale, spawnSprite } from '../engine/sprites.worklet';
+import { hasInactiveSprite, setScale, spawnSprite } from '../engine/sprites.worklet';
 
 const SPARKLE_DURATION_S = 1.1;
 const BURST_DURATION_S = 0.7;
 
-function hasFreeSprite(pool) {
-  return pool.some(sprite => !sprite.isActive);
-}
-
 /** Sheds a sparkle that drifts away from `point`. A full pool lets its sparkles finish instead. */
 export function shedSparkle(state, { x, y }) {
-  if (hasFreeSprite(state.sprites.sparkles)) {
+  if (hasInactiveSprite(state.sprites.sparkles)) {
     const angle = getRandom(state, 0, FULL_TURN);
     spawnSprite(state.sprites.sparkles, {
       startX: x,
@@ -37,7 +33,7 @@ export function stepSparkle(_state, sparkle) {
 
 /** Opens a ring of sparkles around `point`, unless the pool is full. */
 export function spawnBurst(state, { x, y }) {
-  if (hasFreeSprite(state.sprites.bursts)) {
+  if (hasInactiveSprite(state.sprites.bursts)) {
     spawnSprite(state.sprites.bursts, { x, y, startRotation: getRandom(state, 0, FULL_TURN) });
   }
 }

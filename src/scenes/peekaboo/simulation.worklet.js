@@ -1,8 +1,8 @@
 'worklet';
 
-import { createPool, createSprite, stepPool } from '../engine/sprites.worklet';
+import { createParts, createPool, stepPool } from '../engine/sprites.worklet';
 import { createClouds, stepCloud } from '../shared/clouds.worklet';
-import { createFacePools, createParts } from '../shared/faces.worklet';
+import { createFacePools } from '../shared/faces.worklet';
 import { stepFloater } from '../shared/floaters.worklet';
 import { createRig, stepFriends } from './friends.worklet';
 import { createSideClouds, createStage, stepStage } from './stage.worklet';
@@ -25,13 +25,13 @@ function createState(state) {
     sprites: {
       clouds: createClouds(state, CLOUDS),
       sun: [createSun(state)],
-      sunHalo: [createSprite()],
-      sunRays: [createSprite()],
-      sunDisc: [createSprite()],
-      sunEyes: [createSprite()],
+      sunHalo: createParts(1),
+      sunRays: createParts(1),
+      sunDisc: createParts(1),
+      sunEyes: createParts(1),
       stage: [createStage(state)],
-      rainbow: [createSprite()],
-      centerCloud: [createSprite()],
+      rainbow: createParts(1),
+      centerCloud: createParts(1),
       sideClouds: createSideClouds(),
       friends: createParts(friendCount),
       heads: createParts(friendCount),

@@ -1,8 +1,8 @@
 'worklet';
 
 import { getParticleCount } from '../engine/motion.worklet';
-import { createPool, stepPool } from '../engine/sprites.worklet';
-import { createFacePools, createGazeTarget, createParts } from '../shared/faces.worklet';
+import { createParts, createPool, stepPool } from '../engine/sprites.worklet';
+import { createFacePools, createGazeTarget } from '../shared/faces.worklet';
 import { stepFloater } from '../shared/floaters.worklet';
 import { createKeys, stepKey } from './keys.worklet';
 import { KEY_NOTES } from './scale.worklet';

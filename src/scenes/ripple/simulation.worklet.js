@@ -1,7 +1,6 @@
 'worklet';
 
-import { createPool, stepPool } from '../engine/sprites.worklet';
-import { createParts } from '../shared/faces.worklet';
+import { createParts, createPool, stepPool } from '../engine/sprites.worklet';
 import { stepRaindrop, stepSplash, trySpawnRaindrop } from './drops.worklet';
 import { attractFish, createFish, moveFish } from './fish.worklet';
 import { poseFish } from './fishPose.worklet';

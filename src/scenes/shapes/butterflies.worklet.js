@@ -10,8 +10,7 @@ import {
   lerp,
 } from '../engine/math.worklet';
 import { getRandom } from '../engine/random.worklet';
-import { createSprite, setScale } from '../engine/sprites.worklet';
-import { createParts } from '../shared/faces.worklet';
+import { activateSprite, createParts, setScale } from '../engine/sprites.worklet';
 import { createIndexedPool, sortOldestFirst } from '../shared/indexedPool.worklet';
 import { createSpring, stepSpring } from '../shared/springs.worklet';
 import { spawnTrailDot } from './sparkles.worklet';
@@ -74,7 +73,7 @@ export function releaseButterfly(state, shape) {
     swell: createSpring(1, SWELL_SPRING),
     trailDistance: 0,
   };
-  Object.assign(state.sprites.butterflies[shape.detail.colorIndex], createSprite(fields));
+  activateSprite(state.sprites.butterflies[shape.detail.colorIndex], fields);
 }
 
 /** Makes the butterflies within TOUCH_REACH of `point` swell and spring back. */

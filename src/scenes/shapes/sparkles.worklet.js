@@ -2,7 +2,7 @@
 
 import { easeInOut, easeOut, FULL_TURN, lerp } from '../engine/math.worklet';
 import { getRandom } from '../engine/random.worklet';
-import { setScale, spawnSprite } from '../engine/sprites.worklet';
+import { hasInactiveSprite, setScale, spawnSprite } from '../engine/sprites.worklet';
 
 const STAR_RING_LIFETIME_S = 0.7;
 const TRAIL_DOT_LIFETIME_S = 1.7;
@@ -22,7 +22,7 @@ export function stepStarRing(_state, ring, deltaS) {
 /** Leaves a dot behind a butterfly. A full pool skips it, so that no dot vanishes early. */
 export function spawnTrailDot(state, { x, y }) {
   const { trailDots } = state.sprites;
-  if (trailDots.some(dot => !dot.isActive)) {
+  if (hasInactiveSprite(trailDots)) {
     spawnSprite(trailDots, { x, y });
   }
 }

@@ -1,7 +1,7 @@
 'worklet';
 
 import { clamp, getBlinkScale } from '../engine/math.worklet';
-import { createSprite } from '../engine/sprites.worklet';
+import { createParts, createSprite } from '../engine/sprites.worklet';
 import { createSpring, stepSpring } from './springs.worklet';
 
 const GAZE_DURATION_S = 1.6;
@@ -10,11 +10,6 @@ const GAZE_SPRING = { frequencyHz: 1.8, dampingRatio: 0.8 };
 const FULL_GAZE_DISTANCE = 120;
 const JOY_TRANSITION_S = 0.12;
 const BLINK_INTERVALS_S = [3.1, 4.3, 3.7, 2.7, 4.7, 3.4];
-
-/** Returns `count` visible sprites at their anchors: one body part for each character. */
-export function createParts(count) {
-  return Array.from({ length: count }, () => createSprite());
-}
 
 /** Returns the pools of `count` faces, whose eyes blink, follow touches and close in a smile. */
 export function createFacePools(count) {

@@ -20,13 +20,3 @@ export function sortOldestFirst(sprites) {
 export function spawnLeastRecentSprite(pool, fields) {
   return spawnSprite(sortOldestFirst(pool), fields);
 }
-
-/**
- * Returns the oldest of `liveSprites` that isn't held, if there are more than `maxCount`.
- * Animating it out before the pool is full means that no visible sprite has to be recycled.
- */
-export function findSurplusSprite(liveSprites, maxCount) {
-  return liveSprites.length > maxCount
-    ? sortOldestFirst(liveSprites).find(sprite => !sprite.isHeld)
-    : undefined;
-}
