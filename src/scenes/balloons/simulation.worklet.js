@@ -1,11 +1,12 @@
 'worklet';
 
 import { lerp } from '../engine/math.worklet';
-import { getParticleCount } from '../engine/motion.worklet';
+import { selectParticles } from '../engine/motion.worklet';
 import { getRandom } from '../engine/random.worklet';
 import { createPool, stepPool } from '../engine/sprites.worklet';
 import { createClouds, stepCloud } from '../shared/clouds.worklet';
 import { createIndexedPool } from '../shared/indexedPool.worklet';
+import { getScenePoint } from '../shared/layout.worklet';
 import { createReactiveFacePools, stepFace } from '../shared/reactiveFace.worklet';
 import {
   BALLOON_ART_RADIUS,
@@ -49,10 +50,9 @@ function createState(state) {
 }
 
 function populateState(state) {
-  const count = getParticleCount(state.motion, INITIAL_BALLOONS.length);
-  for (const { relativeX, relativeY, size } of INITIAL_BALLOONS.slice(0, count)) {
-    const position = { x: relativeX * state.width, y: relativeY * state.height };
-    spawnBalloon(state, { ...position, size, ageS: INFLATED_AGE_S });
+  for (const layout of selectParticles(state.motion, INITIAL_BALLOONS)) {
+    const { x, y } = getScenePoint(state, layout);
+    spawnBalloon(state, { x, y, size: layout.size, ageS: INFLATED_AGE_S });
   }
 }
 

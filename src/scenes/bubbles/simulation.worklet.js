@@ -1,8 +1,9 @@
 'worklet';
 
-import { getParticleCount } from '../engine/motion.worklet';
+import { selectParticles } from '../engine/motion.worklet';
 import { createParts, createPool, createSprite, stepPool } from '../engine/sprites.worklet';
 import { createClouds, stepCloud } from '../shared/clouds.worklet';
+import { getScenePoint } from '../shared/layout.worklet';
 import { spawnBubble, stepBubble } from './bubbles.worklet';
 import { stepDroplets, stepRing, stepSplash } from './bursts.worklet';
 import { resolveCollisions } from './collisions.worklet';
@@ -42,16 +43,9 @@ function createState(state) {
 }
 
 function populateState(state) {
-  const initialBubbles = INITIAL_BUBBLES.slice(
-    0,
-    getParticleCount(state.motion, INITIAL_BUBBLES.length),
-  );
-  for (const { relativeX, relativeY, radius, toyKind } of initialBubbles) {
-    const x = relativeX * state.width;
-    const y = relativeY * state.height;
+  for (const { radius, toyKind, ...position } of selectParticles(state.motion, INITIAL_BUBBLES)) {
     const bubble = spawnBubble(state, {
-      x,
-      y,
+      ...getScenePoint(state, position),
       radius,
       ageS: SETTLED_AGE_S,
       wobbleStartS: -SETTLED_AGE_S,

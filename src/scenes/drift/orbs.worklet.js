@@ -8,9 +8,10 @@ import {
   getBlinkScale,
   getDistance,
 } from '../engine/math.worklet';
-import { getParticleCount } from '../engine/motion.worklet';
+import { selectParticles } from '../engine/motion.worklet';
 import { getRandom } from '../engine/random.worklet';
 import { createSprite, setSquashedScale } from '../engine/sprites.worklet';
+import { getScenePoint, getUnclampedAreaScale } from '../shared/layout.worklet';
 import { createSpring, stepSpring } from '../shared/springs.worklet';
 
 export const ORB_ART_RADIUS = 50;
@@ -28,7 +29,6 @@ const ORBS = [
   { relativeX: 0.3, relativeY: 0.28, radius: 14 },
   { relativeX: 0.87, relativeY: 0.07, radius: 13 },
 ];
-const REFERENCE_AREA = 390 * 844;
 const DRIFT_SPEED = 15;
 const ATTRACTION_RANGE = 230;
 const ATTRACTION_RATE = 1.3;
@@ -43,11 +43,11 @@ function getSwellDistance(restRadius) {
 
 /** Returns the `{ x, y, restRadius, maxRadius }` of each orb. Radii grow with the scene's area. */
 export function getOrbLayouts({ width, height, motion }) {
-  const sizeScale = Math.sqrt((width * height) / REFERENCE_AREA);
-  return ORBS.slice(0, getParticleCount(motion, ORBS.length)).map(orb => {
+  const sizeScale = getUnclampedAreaScale({ width, height });
+  return selectParticles(motion, ORBS).map(orb => {
     const restRadius = orb.radius * sizeScale;
     const maxRadius = restRadius + getSwellDistance(restRadius);
-    return { x: orb.relativeX * width, y: orb.relativeY * height, restRadius, maxRadius };
+    return { ...getScenePoint({ width, height }, orb), restRadius, maxRadius };
   });
 }
 

@@ -17,3 +17,8 @@ export function getMotion({ group, reduceMotion }) {
 export function getParticleCount(motion, fullCount) {
   return Math.max(Math.round(fullCount * motion.particleScale), 1);
 }
+
+/** Returns the first of `particles`, as many as `motion` shows. */
+export function selectParticles(motion, particles) {
+  return particles.slice(0, getParticleCount(motion, particles.length));
+}

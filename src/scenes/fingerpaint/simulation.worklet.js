@@ -3,6 +3,7 @@
 import { getRandom } from '../engine/random.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
 import { createParts, createPool, stepPool } from '../engine/sprites.worklet';
+import { getScenePoint } from '../shared/layout.worklet';
 import {
   assignBrush,
   COLOR_COUNT,
@@ -82,9 +83,8 @@ function paintRainbowArc(state, { radius, colorIndex }) {
 
 function populateState(state) {
   RAINBOW_ARCS.forEach(arc => paintRainbowArc(state, arc));
-  for (const { relativeX, relativeY, colorIndex } of INITIAL_SPLATS) {
-    const point = { x: relativeX * state.width, y: relativeY * state.height };
-    trySpawnSplat(state, point, colorIndex).ageS = SETTLED_AGE_S;
+  for (const { colorIndex, ...position } of INITIAL_SPLATS) {
+    trySpawnSplat(state, getScenePoint(state, position), colorIndex).ageS = SETTLED_AGE_S;
   }
   releaseAmbientDrop(state);
 }

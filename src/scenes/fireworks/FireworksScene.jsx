@@ -1,8 +1,8 @@
 import { StarField } from '../../components/art/StarField';
 import { SceneBackground } from '../engine/SceneBackground';
 import { Sprite, SpritePool } from '../engine/Sprite';
-import { getAreaScale } from '../shared/areaScale.worklet';
 import { SceneHills } from '../shared/Hills';
+import { getAreaScale } from '../shared/layout.worklet';
 import { CheeksAndSmile, ReactiveFace } from '../shared/ReactiveFace';
 import {
   HILL_COLORS,

@@ -3,8 +3,8 @@
 import { easeInOut, lerp } from '../engine/math.worklet';
 import { getRandom } from '../engine/random.worklet';
 import { findSurplusSprite } from '../engine/sprites.worklet';
-import { getAreaScale } from '../shared/areaScale.worklet';
 import { spawnLeastRecentSprite } from '../shared/indexedPool.worklet';
+import { getAreaScale } from '../shared/layout.worklet';
 
 const BLOOM_KINDS = ['ring', 'star', 'heart'];
 const MAX_LIVE_COUNT = 10;

@@ -1,8 +1,9 @@
 'worklet';
 
-import { getParticleCount } from '../engine/motion.worklet';
+import { selectParticles } from '../engine/motion.worklet';
 import { createPool, stepPool } from '../engine/sprites.worklet';
 import { createIndexedPool } from '../shared/indexedPool.worklet';
+import { getScenePoint } from '../shared/layout.worklet';
 import { createReactiveFacePools, stepFace } from '../shared/reactiveFace.worklet';
 import { spawnBloom, stepBloom } from './blooms.worklet';
 import { createMoon, stepMoon } from './moon.worklet';
@@ -35,9 +36,9 @@ function createState(state) {
 }
 
 function populateState(state) {
-  const bloomCount = getParticleCount(state.motion, INITIAL_BLOOMS.length);
-  for (const { relativeX, relativeY, size, ageS } of INITIAL_BLOOMS.slice(0, bloomCount)) {
-    spawnBloom(state, { x: relativeX * state.width, startY: relativeY * state.height, size, ageS });
+  for (const { size, ageS, ...position } of selectParticles(state.motion, INITIAL_BLOOMS)) {
+    const { x, y } = getScenePoint(state, position);
+    spawnBloom(state, { x, startY: y, size, ageS });
   }
   launchRocket(state).ageS = INITIAL_ROCKET_AGE_S;
 }

@@ -1,7 +1,8 @@
 'worklet';
 
-import { getParticleCount } from '../engine/motion.worklet';
+import { selectParticles } from '../engine/motion.worklet';
 import { createSprite, setScale } from '../engine/sprites.worklet';
+import { getScenePoint } from '../shared/layout.worklet';
 
 const STARS = [
   { relativeX: 0.8, relativeY: 0.12, size: 0.9 },
@@ -11,10 +12,9 @@ const STARS = [
   { relativeX: 0.66, relativeY: 0.89, size: 0.7 },
 ];
 
-export function createStars({ width, height, motion }) {
-  return STARS.slice(0, getParticleCount(motion, STARS.length)).map(
-    ({ relativeX, relativeY, size }, index) =>
-      createSprite({ x: relativeX * width, y: relativeY * height, size, phase: 2.4 * index }),
+export function createStars(state) {
+  return selectParticles(state.motion, STARS).map((star, index) =>
+    createSprite({ ...getScenePoint(state, star), size: star.size, phase: 2.4 * index }),
   );
 }
 

@@ -1,6 +1,7 @@
 'worklet';
 
 import { createSprite } from '../engine/sprites.worklet';
+import { getScenePoint } from '../shared/layout.worklet';
 
 const PEBBLE_CLUSTERS = [
   { relativeX: 0.2, relativeY: 0.93, scaleX: 1, scaleY: 1 },
@@ -12,9 +13,9 @@ export function createSunlight({ width, height }) {
   return createSprite({ x: 0.25 * width, y: 0.16 * height });
 }
 
-export function createPebbles({ width, height }) {
-  return PEBBLE_CLUSTERS.map(({ relativeX, relativeY, scaleX, scaleY }) =>
-    createSprite({ x: relativeX * width, y: relativeY * height, scaleX, scaleY }),
+export function createPebbles(state) {
+  return PEBBLE_CLUSTERS.map(({ scaleX, scaleY, ...position }) =>
+    createSprite({ ...getScenePoint(state, position), scaleX, scaleY }),
   );
 }
 

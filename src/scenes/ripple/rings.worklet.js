@@ -1,7 +1,7 @@
 'worklet';
 
 import { clamp, easeInOut, easeOut, lerp } from '../engine/math.worklet';
-import { getParticleCount } from '../engine/motion.worklet';
+import { selectParticles } from '../engine/motion.worklet';
 import { setScale, spawnSprite } from '../engine/sprites.worklet';
 
 /** The rings of one ripple. Reduce motion keeps only the first. */
@@ -16,8 +16,7 @@ const FADE_IN_S = 0.03;
 
 /** Spawns concentric rings at `point`, as they are `ageS` after a drop. */
 export function spawnRipple(state, { x, y }, ageS = 0) {
-  const ringCount = getParticleCount(state.motion, RIPPLE_RINGS.length);
-  for (const { poolName, delayS, lifetimeS } of RIPPLE_RINGS.slice(0, ringCount)) {
+  for (const { poolName, delayS, lifetimeS } of selectParticles(state.motion, RIPPLE_RINGS)) {
     spawnSprite(state.sprites[poolName], { x, y, ageS: ageS - delayS, lifetimeS });
   }
 }

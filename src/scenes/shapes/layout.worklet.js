@@ -1,5 +1,7 @@
 'worklet';
 
+import { getScenePoint } from '../shared/layout.worklet';
+
 const PORTRAIT_HOMES = [
   { relativeX: 0.29, relativeY: 0.68 },
   { relativeX: 0.7, relativeY: 0.45 },
@@ -12,9 +14,7 @@ const LANDSCAPE_HOMES = [
 ];
 
 /** Returns the points around which the three shapes float. */
-export function getShapeHomes({ width, height }) {
-  return (width > height ? LANDSCAPE_HOMES : PORTRAIT_HOMES).map(({ relativeX, relativeY }) => ({
-    x: relativeX * width,
-    y: relativeY * height,
-  }));
+export function getShapeHomes(state) {
+  const positions = state.width > state.height ? LANDSCAPE_HOMES : PORTRAIT_HOMES;
+  return positions.map(position => getScenePoint(state, position));
 }

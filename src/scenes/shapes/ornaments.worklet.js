@@ -2,6 +2,7 @@
 
 import { approachTarget, getDistance } from '../engine/math.worklet';
 import { createSprite, setScale } from '../engine/sprites.worklet';
+import { getScenePoint } from '../shared/layout.worklet';
 
 const REACH = 130;
 const TOUCH_SPIN_RATE = 9;
@@ -17,20 +18,18 @@ const STARS = [
   { relativeX: 0.62, relativeY: 0.67, size: 0.75 },
 ];
 
-function createOrnament(x, y, size) {
+function createOrnament({ x, y }, size) {
   return createSprite({ x, y, size, scaleX: size, scaleY: size, spinRate: 0 });
 }
 
 export function createFlowers({ width, height }) {
   return FLOWERS.map(({ relativeX, elevation, size }) =>
-    createOrnament(relativeX * width, height - elevation, size),
+    createOrnament({ x: relativeX * width, y: height - elevation }, size),
   );
 }
 
-export function createStars({ width, height }) {
-  return STARS.map(({ relativeX, relativeY, size }) =>
-    createOrnament(relativeX * width, relativeY * height, size),
-  );
+export function createStars(state) {
+  return STARS.map(star => createOrnament(getScenePoint(state, star), star.size));
 }
 
 /** Spins the flowers and stars within REACH of `point`. */

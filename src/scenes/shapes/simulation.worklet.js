@@ -1,7 +1,7 @@
 'worklet';
 
 import { createPool, stepPool } from '../engine/sprites.worklet';
-import { getAreaScale } from '../shared/areaScale.worklet';
+import { getAreaScale } from '../shared/layout.worklet';
 import { createReactiveFacePools, stepFace } from '../shared/reactiveFace.worklet';
 import { createButterflyPools, stepButterfly } from './butterflies.worklet';
 import { createFlowers, createStars, stepOrnament } from './ornaments.worklet';
