@@ -7,7 +7,8 @@ export const PLAY_COLORS = {
   violet: '#9B82F3',
   pink: '#FF8FC0',
   face: '#27304A',
-  cheek: '#FF6F8E',
+  cheek: '#FFADBA',
+  tongue: '#FF6F8E',
 };
 
 export const HIGH_CONTRAST_PLAY_COLORS = {

@@ -1,6 +1,6 @@
 import { Ellipse, Path } from 'react-native-svg';
 import { PLAY_COLORS } from '../../constants/playColors';
-import { Eye } from './Face';
+import { Cheek, Eye } from './faceParts';
 import { RoundedShape, Stroke, Transform } from './primitives';
 
 /** A tail that extends 38 to the left of its joint at the origin. */
@@ -22,7 +22,7 @@ export function FishBody({ color, finColor }) {
       <Ellipse cx={2} rx={44} ry={29} fill={color} />
       <Stroke d="M-6 -24Q-15 0 -6 24" width={6} color="#FFFFFF" opacity={0.75} />
       <Stroke d="M-24 -18Q-30 0 -24 18" width={4} color="#FFFFFF" opacity={0.6} />
-      <Ellipse cx={15} cy={8} rx={6} ry={4} fill={PLAY_COLORS.cheek} fillOpacity={0.4} />
+      <Cheek x={15} y={8} radius={6} />
       <Eye x={24} y={-6} radius={5} />
       <Stroke d="M27 9Q33 13 38 7" width={2.6} />
     </>

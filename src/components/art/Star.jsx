@@ -1,6 +1,6 @@
 import { PLAY_COLORS } from '../../constants/playColors';
 import { Face } from './Face';
-import { RoundedShape, Transform } from './primitives';
+import { RoundedShape } from './primitives';
 
 const STAR_PATH = 'M0 -52L17 -22L51 -15L28 11L32 45L0 31L-32 45L-28 11L-51 -15L-17 -22Z';
 
@@ -13,9 +13,7 @@ export function SmilingStar({ color }) {
   return (
     <>
       <Star color={color} />
-      <Transform scale={0.82}>
-        <Face />
-      </Transform>
+      <Face scale={0.82} />
     </>
   );
 }

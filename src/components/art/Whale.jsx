@@ -1,5 +1,5 @@
-import { Circle, Ellipse, Path } from 'react-native-svg';
-import { Eye } from './Face';
+import { Circle, Path } from 'react-native-svg';
+import { Cheek, Eye } from './faceParts';
 import { LinearPaint } from './gradients';
 import { Stroke, Transform } from './primitives';
 
@@ -29,7 +29,7 @@ export function WhaleBody({ color }) {
         {paint => <Path d={BODY_PATH} fill={color ?? paint} />}
       </LinearPaint>
       <Path d={BELLY_PATH} fill="#F0FFFA" />
-      <Ellipse cx={-20} cy={8} rx={11} ry={7.5} fill="#FF9DB1" fillOpacity={0.85} />
+      <Cheek x={-20} y={8} radius={11} />
       <Stroke d="M-76 6Q-62 20 -46 10" width={4} />
       <Circle cx={14} cy={-44} r={4.5} fill="#FFFFFF" fillOpacity={0.45} />
       <Circle cx={28} cy={-34} r={3} fill="#FFFFFF" fillOpacity={0.45} />

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
-import { Cheeks } from '../../components/art/Face';
+import { Cheeks } from '../../components/art/faceParts';
 import { Halo } from '../../components/art/gradients';
 import { Stroke, Transform } from '../../components/art/primitives';
 import { StarField } from '../../components/art/StarField';

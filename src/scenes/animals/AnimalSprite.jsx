@@ -1,6 +1,6 @@
 import { Mirrored, Stroke } from '../../components/art/primitives';
 import { Sprite } from '../engine/Sprite';
-import { EyeSprites } from '../shared/EyeSprites';
+import { ExpressiveEyes } from '../shared/ExpressiveEyes';
 import {
   CALL_LINES_ANCHOR,
   HEAD_ANCHOR,
@@ -54,7 +54,7 @@ export function AnimalSprite({ index, parts, scale, highContrast }) {
       <Sprite name="callLines" anchor={CALL_LINES_ANCHOR} {...getPartProps(CallLines, 66, 118)} />
       <Sprite name="heads" anchor={HEAD_ANCHOR} {...getPartProps(parts.Head, 160, 180)}>
         <Sprite name="faces" {...getPartProps(parts.Face, 126, 140)}>
-          <EyeSprites index={index} {...parts.eyes} />
+          <ExpressiveEyes index={index} {...parts.eyes} />
           <Sprite name="mouths" anchor={parts.mouthAnchor} {...getPartProps(parts.Mouth, 60, 84)} />
           <Sprite name="snouts" {...getPartProps(parts.Snout, 176, 90)} />
         </Sprite>

@@ -1,5 +1,5 @@
 import { Path } from 'react-native-svg';
-import { OpenEyes } from '../../components/art/expressions';
+import { StillEyes } from '../../components/art/faceParts';
 import { Mirrored, Transform } from '../../components/art/primitives';
 import { TileCanvas } from '../engine/TileCanvas';
 import { CAT } from './art/cat';
@@ -40,9 +40,7 @@ function StillAnimal({ parts, highContrast }) {
           </Transform>
         </Mirrored>
         <Face />
-        <Transform {...eyes.anchor}>
-          <OpenEyes x={eyes.x} radius={eyes.radius} />
-        </Transform>
+        <StillEyes {...eyes} />
         <Snout highContrast={highContrast} />
       </Transform>
     </>

@@ -3,8 +3,9 @@
 import { moveValueToward } from '../engine/math.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
 import { createSprite } from '../engine/sprites.worklet';
-import { stepEyes, stepGaze } from '../shared/faces.worklet';
+import { stepExpressiveEyes } from '../shared/expressiveEyes.worklet';
 import { spawnFloater } from '../shared/floaters.worklet';
+import { stepGaze } from '../shared/gaze.worklet';
 import { createSpring, stepSpring } from '../shared/springs.worklet';
 import { CALLS, getMouthOpening } from './calls.worklet';
 import { getQuadrantLayout, getQuadrantOrigin, HEAD_ANCHOR } from './layout.worklet';
@@ -98,6 +99,6 @@ export function stepAnimal(state, animal, deltaS) {
   stepSpring(animal.excitement, isExcited ? 1 : 0, deltaS);
   stepSpring(animal.wave, timeS < animal.waveEndS ? 1 : 0, deltaS);
   stepGaze(state, sprites.faces[animal.index], animal.headPosition, deltaS);
-  stepEyes(state, animal.index, isExcited || isTouched, deltaS);
+  stepExpressiveEyes(state, animal.index, isExcited || isTouched, deltaS);
   poseAnimal(state, animal);
 }

@@ -2,8 +2,9 @@
 
 import { createParts, createPool, createSprite, stepPool } from '../engine/sprites.worklet';
 import { createClouds, stepCloud } from '../shared/clouds.worklet';
-import { createFacePools, createGazeTarget, setGazeTarget } from '../shared/faces.worklet';
+import { createExpressiveEyePools } from '../shared/expressiveEyes.worklet';
 import { stepFloater } from '../shared/floaters.worklet';
+import { createGazeTarget, createGazingFaces, setGazeTarget } from '../shared/gaze.worklet';
 import { createAnimals, startNextWave, stepAnimal, touchAnimal } from './animals.worklet';
 import { getQuadrantIndex, isNearBorder } from './layout.worklet';
 import { SPECIES } from './species.worklet';
@@ -35,7 +36,8 @@ function createState(state) {
     heads: createParts(animalCount),
     leftEars: createMirroredParts(),
     rightEars: createParts(animalCount),
-    ...createFacePools(animalCount),
+    faces: createGazingFaces(animalCount),
+    ...createExpressiveEyePools(animalCount),
     mouths: createParts(animalCount),
     snouts: createParts(animalCount),
   };

@@ -1,8 +1,9 @@
+import { FaceWithoutEyes } from '../../components/art/Face';
 import { SceneBackground } from '../engine/SceneBackground';
 import { SpritePool } from '../engine/Sprite';
 import { DriftingClouds } from '../shared/DriftingClouds';
 import { SceneHills } from '../shared/Hills';
-import { CheeksAndSmile, ReactiveFace } from '../shared/ReactiveFace';
+import { ReactiveFace } from '../shared/ReactiveFace';
 import {
   BalloonBody,
   BalloonString,
@@ -46,7 +47,7 @@ export function BalloonsScene({ width, height, highContrast }) {
         renderArt={index => (
           <>
             <BalloonBody index={index} highContrast={highContrast} />
-            <CheeksAndSmile scale={FACE_SCALE} />
+            <FaceWithoutEyes scale={FACE_SCALE} />
           </>
         )}
         renderChildren={index => <ReactiveFace index={index} scale={FACE_SCALE} />}

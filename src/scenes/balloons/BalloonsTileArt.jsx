@@ -39,9 +39,7 @@ export function BalloonsTileArt({ highContrast }) {
             <BalloonString highContrast={highContrast} />
           </Transform>
           <BalloonBody index={index} highContrast={highContrast} />
-          <Transform scale={FACE_SCALE}>
-            <Face />
-          </Transform>
+          <Face scale={FACE_SCALE} />
         </Transform>
       ))}
       {CONFETTI_ROWS.map((transform, index) => (

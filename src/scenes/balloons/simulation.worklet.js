@@ -7,7 +7,7 @@ import { createPool, stepPool } from '../engine/sprites.worklet';
 import { createClouds, stepCloud } from '../shared/clouds.worklet';
 import { createIndexedPool } from '../shared/indexedPool.worklet';
 import { getScenePoint } from '../shared/layout.worklet';
-import { createReactiveFacePools, stepFace } from '../shared/reactiveFace.worklet';
+import { createReactiveFacePools, stepReactiveFace } from '../shared/reactiveFace.worklet';
 import {
   BALLOON_ART_RADIUS,
   getIntactBalloons,
@@ -80,7 +80,7 @@ function stepState(state, deltaS) {
   separateBalloons(state, deltaS);
   stepPool(state, sprites.clouds, stepCloud, deltaS);
   stepPool(state, sprites.balloons, stepBalloon, deltaS);
-  stepPool(state, sprites.balloons, stepFace, deltaS);
+  stepPool(state, sprites.balloons, stepReactiveFace, deltaS);
   stepStrings(state, deltaS);
   stepPool(state, sprites.confetti, stepConfetti, deltaS);
 }

@@ -1,5 +1,5 @@
 import { Circle, Ellipse, Path } from 'react-native-svg';
-import { Eye } from '../../components/art/Face';
+import { Cheek, Eye } from '../../components/art/faceParts';
 import { Fish } from '../../components/art/Fish';
 import { Mirrored, RoundedShape, Stroke, Transform } from '../../components/art/primitives';
 import { SmilingStar } from '../../components/art/Star';
@@ -33,7 +33,7 @@ export function WhaleMouth() {
         color={PLAY_COLORS.face}
         cornerRadius={2}
       />
-      <Ellipse cx={-1} cy={10} rx={7} ry={4.5} fill={PLAY_COLORS.cheek} />
+      <Ellipse cx={-1} cy={10} rx={7} ry={4.5} fill={PLAY_COLORS.tongue} />
     </>
   );
 }
@@ -50,7 +50,7 @@ function BathDuck() {
       <Stroke d="M16 -48Q14 -57 7 -58M19 -48Q21 -57 27 -58" width={5} color="#FFCB2E" />
       <Circle cx={18} cy={-22} r={28} fill={PLAY_COLORS.lemon} />
       <Path d="M-30 14Q-8 8 12 16Q12 35 -6 34Q-26 33 -30 14Z" fill="#FFC52E" />
-      <Ellipse cx={17} cy={-12} rx={7} ry={5} fill={PLAY_COLORS.cheek} fillOpacity={0.4} />
+      <Cheek x={17} y={-12} radius={7} />
       <Eye x={28} y={-27} radius={5} />
     </>
   );

@@ -1,14 +1,14 @@
-import { OpenEyes } from '../../components/art/expressions';
 import { Halo } from '../../components/art/gradients';
 import { SceneBackground } from '../engine/SceneBackground';
 import { Sprite, SpritePool } from '../engine/Sprite';
+import { EyesSprite } from '../shared/EyesSprite';
 import { Light, Mote, Orb, ORB_HALO_RADIUS, OrbHalo, OrbSmile, WASH_COLORS } from './art';
 import { PALETTES } from './background.worklet';
 import { getOrbLayouts, ORB_ART_RADIUS } from './orbs.worklet';
 
 const GRADIENT_AXIS = { start: { x: 0.35, y: 0 }, end: { x: 0.65, y: 1 } };
 const GRADIENT_OVERHANG = 4;
-const EYES_ANCHOR = { x: 0, y: -2 };
+const ORB_EYES = { anchor: { x: 0, y: -2 }, x: 12, radius: 3.9 };
 
 function Background({ width, height }) {
   const washRadius = 0.7 * Math.min(width, height);
@@ -52,14 +52,7 @@ function OrbSprite({ index, maxRadius, highContrast }) {
         />
       )}
       <Sprite name="orbFaces" index={index} width={54} height={26} art={<OrbSmile />}>
-        <Sprite
-          name="orbEyes"
-          index={index}
-          anchor={EYES_ANCHOR}
-          width={34}
-          height={10}
-          art={<OpenEyes x={12} radius={3.9} />}
-        />
+        <EyesSprite name="orbEyes" index={index} {...ORB_EYES} />
       </Sprite>
     </Sprite>
   );

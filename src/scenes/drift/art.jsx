@@ -1,6 +1,7 @@
-import { Circle, Ellipse } from 'react-native-svg';
+import { Circle } from 'react-native-svg';
+import { Cheeks } from '../../components/art/faceParts';
 import { Halo, LinearPaint, RadialPaint } from '../../components/art/gradients';
-import { Mirrored, Stroke, Transform } from '../../components/art/primitives';
+import { Stroke, Transform } from '../../components/art/primitives';
 import { HIGH_CONTRAST_PLAY_COLORS } from '../../constants/playColors';
 import { ORB_ART_RADIUS } from './orbs.worklet';
 
@@ -68,13 +69,11 @@ export function OrbHalo({ tintIndex }) {
   );
 }
 
-/** A smile, 52 wide. Its cheeks are opaque, because translucent pink is grey on a green orb. */
+/** A smile, 52 wide. */
 export function OrbSmile() {
   return (
     <>
-      <Mirrored>
-        <Ellipse cx={20} cy={7} rx={5.2} ry={3.6} fill="#FF9DB8" />
-      </Mirrored>
+      <Cheeks x={20} y={7} radius={5.2} />
       <Stroke d="M-6 7Q0 14 6 7" width={2.5} />
     </>
   );

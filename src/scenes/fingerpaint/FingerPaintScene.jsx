@@ -1,14 +1,14 @@
 import { SceneBackground } from '../engine/SceneBackground';
 import { Sprite, SpritePool } from '../engine/Sprite';
 import { useSharedPoses } from '../engine/spriteContexts';
+import { EyesSprite } from '../shared/EyesSprite';
 import { COLOR_COUNT } from '../trails/brushes.worklet';
 import { Trail } from '../trails/Trail';
 import {
-  BlobEyes,
+  BLOB_EYES,
   BlobHead,
   Drip,
   Drop,
-  EYES_ANCHOR,
   getPaintColors,
   getPaintLayers,
   HEAD_RADIUS,
@@ -40,14 +40,7 @@ function BlobSprites({ index, color, highContrast }) {
         maxScale={MAX_BLOB_SIZE}
         art={<BlobHead color={color} />}
       >
-        <Sprite
-          name="eyes"
-          index={index}
-          anchor={EYES_ANCHOR}
-          width={36}
-          height={12}
-          art={<BlobEyes />}
-        />
+        <EyesSprite name="eyes" index={index} {...BLOB_EYES} />
       </Sprite>
     </>
   );

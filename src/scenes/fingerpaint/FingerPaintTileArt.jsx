@@ -1,7 +1,8 @@
+import { StillEyes } from '../../components/art/faceParts';
 import { Transform } from '../../components/art/primitives';
 import { TileCanvas } from '../engine/TileCanvas';
 import { scaleLayers, TrailLayers } from '../trails/TrailLayers';
-import { BlobEyes, BlobHead, EYES_ANCHOR, getPaintColors, getPaintLayers, Splat } from './art';
+import { BLOB_EYES, BlobHead, getPaintColors, getPaintLayers, Splat } from './art';
 
 const PAPER_COLORS = ['#FFF3DF', '#FFE6C9'];
 const STROKE_SCALE = 0.42;
@@ -31,9 +32,7 @@ export function FingerPaintTileArt({ highContrast }) {
             <Splat color={colors[colorIndex]} shapeIndex={colorIndex} highContrast={highContrast} />
           )}
           <BlobHead color={colors[colorIndex]} />
-          <Transform {...EYES_ANCHOR}>
-            <BlobEyes />
-          </Transform>
+          <StillEyes {...BLOB_EYES} />
         </Transform>
       ))}
     </TileCanvas>

@@ -1,6 +1,5 @@
 import { Circle, Path } from 'react-native-svg';
-import { OpenEyes } from '../../components/art/expressions';
-import { Cheeks } from '../../components/art/Face';
+import { Cheeks } from '../../components/art/faceParts';
 import { Stroke, Transform } from '../../components/art/primitives';
 import { PLAY_COLORS } from '../../constants/playColors';
 import { FULL_TURN } from '../engine/math.worklet';
@@ -8,7 +7,7 @@ import { HIGH_CONTRAST_TRAIL_COLORS } from '../trails/colors';
 import { PAINT_WIDTH } from './simulation.worklet';
 
 export const HEAD_RADIUS = 32;
-export const EYES_ANCHOR = { x: 0, y: -3 };
+export const BLOB_EYES = { anchor: { x: 0, y: -3 }, x: 11.5, radius: 4.2 };
 
 const PAINT_LAYERS = [
   { width: PAINT_WIDTH },
@@ -97,10 +96,6 @@ export function BlobHead({ color }) {
       <Stroke d="M-6.5 7Q0 14.5 6.5 7" width={2.8} />
     </>
   );
-}
-
-export function BlobEyes() {
-  return <OpenEyes x={11.5} radius={4.2} />;
 }
 
 /** A run of paint that hangs `length` below the origin, from a pool `width` across. */

@@ -1,9 +1,10 @@
+import { FaceWithoutEyes } from '../../components/art/Face';
 import { StarField } from '../../components/art/StarField';
 import { SceneBackground } from '../engine/SceneBackground';
 import { Sprite, SpritePool } from '../engine/Sprite';
 import { SceneHills } from '../shared/Hills';
 import { getAreaScale } from '../shared/layout.worklet';
-import { CheeksAndSmile, ReactiveFace } from '../shared/ReactiveFace';
+import { ReactiveFace } from '../shared/ReactiveFace';
 import {
   HILL_COLORS,
   House,
@@ -31,7 +32,7 @@ function MoonSprite({ highContrast }) {
   const art = (
     <>
       <MoonBody highContrast={highContrast} />
-      <CheeksAndSmile scale={MOON_FACE_SCALE} />
+      <FaceWithoutEyes scale={MOON_FACE_SCALE} />
     </>
   );
   return (

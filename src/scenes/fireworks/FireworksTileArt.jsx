@@ -35,9 +35,7 @@ export function FireworksTileArt({ highContrast }) {
       ))}
       <Transform x={144} y={-30} scale={0.52} rotationDeg={8}>
         <MoonBody highContrast={highContrast} />
-        <Transform scale={MOON_FACE_SCALE}>
-          <Face />
-        </Transform>
+        <Face scale={MOON_FACE_SCALE} />
       </Transform>
       <TileHills colors={HILL_COLORS} landmarks={VILLAGE} highContrast={highContrast} />
       {BLOOMS.map((transform, index) => (

@@ -4,7 +4,7 @@ import { selectParticles } from '../engine/motion.worklet';
 import { createPool, stepPool } from '../engine/sprites.worklet';
 import { createIndexedPool } from '../shared/indexedPool.worklet';
 import { getScenePoint } from '../shared/layout.worklet';
-import { createReactiveFacePools, stepFace } from '../shared/reactiveFace.worklet';
+import { createReactiveFacePools, stepReactiveFace } from '../shared/reactiveFace.worklet';
 import { spawnBloom, stepBloom } from './blooms.worklet';
 import { createMoon, stepMoon } from './moon.worklet';
 import { launchRocket, stepRocket } from './rockets.worklet';
@@ -53,7 +53,7 @@ function stepState(state, deltaS) {
   const { sprites } = state;
   emitPointerGlitter(state);
   stepPool(state, sprites.moon, stepMoon, deltaS);
-  stepPool(state, sprites.moon, stepFace, deltaS);
+  stepPool(state, sprites.moon, stepReactiveFace, deltaS);
   stepPool(state, sprites.rockets, stepRocket, deltaS);
   stepPool(state, sprites.blooms, stepBloom, deltaS);
   stepPool(state, sprites.glitter, stepGlitter, deltaS);

@@ -2,15 +2,16 @@ import { StarField } from '../../components/art/StarField';
 import { getParticleCount } from '../engine/motion.worklet';
 import { SceneBackground } from '../engine/SceneBackground';
 import { Sprite, SpritePool } from '../engine/Sprite';
+import { EyesSprite } from '../shared/EyesSprite';
 import { COLOR_COUNT } from '../trails/brushes.worklet';
 import { Trail } from '../trails/Trail';
 import { scaleLayers } from '../trails/TrailLayers';
 import {
   Burst,
-  FIREFLY_ANCHORS,
+  FIREFLY_EYES,
   FIREFLY_HALO_RADIUS,
+  FIREFLY_WINGS_ANCHOR,
   FireflyBody,
-  FireflyEyes,
   FireflyHalo,
   FireflyWings,
   getLightColors,
@@ -34,7 +35,7 @@ function FireflySprite({ highContrast }) {
       <Sprite name="fireflyHalo" width={haloSize} height={haloSize} art={<FireflyHalo />} />
       <Sprite
         name="fireflyWings"
-        anchor={FIREFLY_ANCHORS.wings}
+        anchor={FIREFLY_WINGS_ANCHOR}
         width={94}
         height={50}
         art={<FireflyWings highContrast={highContrast} />}
@@ -45,13 +46,7 @@ function FireflySprite({ highContrast }) {
         height={142}
         art={<FireflyBody highContrast={highContrast} />}
       />
-      <Sprite
-        name="fireflyEyes"
-        anchor={FIREFLY_ANCHORS.eyes}
-        width={26}
-        height={10}
-        art={<FireflyEyes />}
-      />
+      <EyesSprite name="fireflyEyes" {...FIREFLY_EYES} />
     </Sprite>
   );
 }

@@ -1,10 +1,11 @@
+import { StillEyes } from '../../components/art/faceParts';
 import { Transform } from '../../components/art/primitives';
 import { TileCanvas } from '../engine/TileCanvas';
 import { scaleLayers, TrailLayers } from '../trails/TrailLayers';
 import {
-  FIREFLY_ANCHORS,
+  FIREFLY_EYES,
+  FIREFLY_WINGS_ANCHOR,
   FireflyBody,
-  FireflyEyes,
   FireflyHalo,
   FireflyWings,
   getLightColors,
@@ -55,13 +56,11 @@ export function GlowTileArt({ highContrast }) {
       ))}
       <Transform x={54} y={20} rotationDeg={14} scale={0.86}>
         <FireflyHalo />
-        <Transform {...FIREFLY_ANCHORS.wings}>
+        <Transform {...FIREFLY_WINGS_ANCHOR}>
           <FireflyWings highContrast={highContrast} />
         </Transform>
         <FireflyBody highContrast={highContrast} />
-        <Transform {...FIREFLY_ANCHORS.eyes}>
-          <FireflyEyes />
-        </Transform>
+        <StillEyes {...FIREFLY_EYES} />
       </Transform>
     </TileCanvas>
   );

@@ -1,6 +1,5 @@
 import { Circle, Ellipse } from 'react-native-svg';
-import { OpenEyes } from '../../components/art/expressions';
-import { Cheeks } from '../../components/art/Face';
+import { Cheeks } from '../../components/art/faceParts';
 import { Halo, RadialPaint } from '../../components/art/gradients';
 import { Mirrored, RoundedShape, Stroke, Transform } from '../../components/art/primitives';
 import { HIGH_CONTRAST_PLAY_COLORS, PLAY_COLORS } from '../../constants/playColors';
@@ -10,7 +9,8 @@ import { TRAIL_WIDTH } from './simulation.worklet';
 export const LIGHT_RADIUS = 56;
 export const LANTERN_COLOR = '#FFE066';
 export const FIREFLY_HALO_RADIUS = 58;
-export const FIREFLY_ANCHORS = { wings: { x: 0, y: -20 }, eyes: { x: 0, y: -38 } };
+export const FIREFLY_WINGS_ANCHOR = { x: 0, y: -20 };
+export const FIREFLY_EYES = { anchor: { x: 0, y: -38 }, x: 8, radius: 3.3 };
 
 const LIGHT_COLORS = ['#3DF5B8', '#FF6FBC', '#4FC3FF', '#FFAE3D', '#A984FF', '#FF7565'];
 const SPARKLE_PATH = 'M0 -10Q1.4 -1.4 10 0Q1.4 1.4 0 10Q-1.4 1.4 -10 0Q-1.4 -1.4 0 -10Z';
@@ -123,8 +123,4 @@ export function FireflyBody({ highContrast }) {
       <Stroke d="M-4 -31Q0 -26.5 4 -31" width={2} />
     </>
   );
-}
-
-export function FireflyEyes() {
-  return <OpenEyes x={8} radius={3.3} />;
 }

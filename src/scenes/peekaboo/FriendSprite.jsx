@@ -1,5 +1,5 @@
 import { Sprite } from '../engine/Sprite';
-import { EyeSprites } from '../shared/EyeSprites';
+import { ExpressiveEyes } from '../shared/ExpressiveEyes';
 import {
   FRIEND_ANCHORS,
   FRIEND_EYES,
@@ -38,7 +38,7 @@ function HeadSprite({ index, kind, colors }) {
         height={122}
         art={<FriendFace kind={kind} colors={colors} />}
       />
-      <EyeSprites index={index} anchor={FRIEND_ANCHORS.eyes} {...FRIEND_EYES} />
+      <ExpressiveEyes index={index} {...FRIEND_EYES} />
       <Sprite
         name="mouths"
         index={index}

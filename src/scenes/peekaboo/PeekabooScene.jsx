@@ -1,10 +1,11 @@
-import { OpenEyes } from '../../components/art/expressions';
+import { getFaceEyes } from '../../components/art/Face';
 import { Halo } from '../../components/art/gradients';
 import { Transform } from '../../components/art/primitives';
 import { Star } from '../../components/art/Star';
 import { SceneBackground } from '../engine/SceneBackground';
 import { Sprite, SpritePool } from '../engine/Sprite';
 import { DriftingClouds } from '../shared/DriftingClouds';
+import { EyesSprite } from '../shared/EyesSprite';
 import { FriendSprite } from './FriendSprite';
 import {
   CenterCloud,
@@ -35,7 +36,7 @@ function SunSprite({ highContrast }) {
       )}
       <Sprite name="sunRays" width={136} height={136} art={<SunRays />} />
       <Sprite name="sunDisc" width={88} height={88} art={<SunDisc />} />
-      <Sprite name="sunEyes" width={42} height={12} art={<OpenEyes x={15} radius={4.8} />} />
+      <EyesSprite name="sunEyes" {...getFaceEyes(1)} />
     </Sprite>
   );
 }

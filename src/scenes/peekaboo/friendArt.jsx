@@ -1,6 +1,5 @@
 import { Circle, Ellipse, Path } from 'react-native-svg';
-import { OpenEyes } from '../../components/art/expressions';
-import { Cheeks } from '../../components/art/Face';
+import { Cheeks, StillEyes } from '../../components/art/faceParts';
 import { Mirrored, RoundedShape, Stroke, Transform } from '../../components/art/primitives';
 import { PLAY_COLORS } from '../../constants/playColors';
 
@@ -11,11 +10,10 @@ export const FRIEND_ANCHORS = {
   rightArm: { x: 44, y: -40 },
   leftEar: { x: -28, y: -36 },
   rightEar: { x: 28, y: -36 },
-  eyes: { x: 0, y: -6 },
   mouth: { x: 0, y: 22 },
 };
 
-export const FRIEND_EYES = { x: 27, radius: 7.2 };
+export const FRIEND_EYES = { anchor: { x: 0, y: -6 }, x: 27, radius: 7.2 };
 
 const HEAD_PATH =
   'M0 -60C40 -60 70 -30 70 8C70 42 40 60 0 60C-40 60 -70 42 -70 8C-70 -30 -40 -60 0 -60Z';
@@ -67,7 +65,7 @@ function PandaEyePatches({ colors }) {
       <Transform x={FRIEND_EYES.x + 2} y={-4} rotationDeg={-28}>
         <Ellipse rx={17} ry={21.5} fill={colors.body} />
       </Transform>
-      <Circle cx={FRIEND_EYES.x} cy={FRIEND_ANCHORS.eyes.y} r={10.2} fill={colors.head} />
+      <Circle cx={FRIEND_EYES.x} cy={FRIEND_EYES.anchor.y} r={10.2} fill={colors.head} />
     </Mirrored>
   );
 }
@@ -125,9 +123,7 @@ export function FriendHead({ kind, colors }) {
         <FriendEar kind={kind} colors={colors} side={1} />
       </Transform>
       <FriendFace kind={kind} colors={colors} />
-      <Transform {...FRIEND_ANCHORS.eyes}>
-        <OpenEyes {...FRIEND_EYES} />
-      </Transform>
+      <StillEyes {...FRIEND_EYES} />
       <Transform {...FRIEND_ANCHORS.mouth}>
         <FriendMouth kind={kind} />
       </Transform>

@@ -2,7 +2,7 @@
 
 import { clamp, lerp } from '../engine/math.worklet';
 import { setSquashedScale } from '../engine/sprites.worklet';
-import { stepEyes } from '../shared/faces.worklet';
+import { stepExpressiveEyes } from '../shared/expressiveEyes.worklet';
 import { createSpring, stepSpring } from '../shared/springs.worklet';
 import { BOUNCE_S, isLaughing } from './turns.worklet';
 
@@ -74,11 +74,10 @@ function poseHead({ turn, rig, sprites, timeS }, deltaS) {
 
 function poseFace(state, deltaS) {
   const { turn, sprites } = state;
-  stepEyes(state, turn.friendIndex, isLaughing(turn), deltaS);
-  const { joy } = sprites.faces[turn.friendIndex];
+  const smileProgress = stepExpressiveEyes(state, turn.friendIndex, isLaughing(turn), deltaS);
   const mouth = sprites.mouths[turn.friendIndex];
-  mouth.scaleX = lerp(0.8, 1, joy);
-  mouth.scaleY = lerp(0.65, 1, joy);
+  mouth.scaleX = lerp(0.8, 1, smileProgress);
+  mouth.scaleY = lerp(0.65, 1, smileProgress);
 }
 
 function getTargetArmAngle(turn, showingAngle) {

@@ -2,7 +2,7 @@
 
 import { createParts, createPool, stepPool } from '../engine/sprites.worklet';
 import { createClouds, stepCloud } from '../shared/clouds.worklet';
-import { createFacePools } from '../shared/faces.worklet';
+import { createExpressiveEyePools } from '../shared/expressiveEyes.worklet';
 import { stepFloater } from '../shared/floaters.worklet';
 import { createRig, stepFriends } from './friends.worklet';
 import { createSideClouds, createStage, stepStage } from './stage.worklet';
@@ -37,7 +37,8 @@ function createState(state) {
       heads: createParts(friendCount),
       leftEars: createParts(friendCount),
       rightEars: createParts(friendCount),
-      ...createFacePools(friendCount),
+      faces: createParts(friendCount),
+      ...createExpressiveEyePools(friendCount),
       mouths: createParts(friendCount),
       leftArms: createParts(friendCount),
       rightArms: createParts(friendCount),

@@ -1,6 +1,6 @@
 import { Circle } from 'react-native-svg';
 import { Cloud } from '../../components/art/Cloud';
-import { Cheeks, Face } from '../../components/art/Face';
+import { Face, FaceWithoutEyes } from '../../components/art/Face';
 import { LinearPaint } from '../../components/art/gradients';
 import { Stroke, Transform } from '../../components/art/primitives';
 import { HIGH_CONTRAST_PLAY_COLORS, PLAY_COLORS } from '../../constants/playColors';
@@ -73,8 +73,7 @@ export function SunDisc() {
   return (
     <>
       <Circle r={43} fill={PLAY_COLORS.lemon} />
-      <Cheeks x={26} y={10} radius={7} />
-      <Stroke d="M-8 10Q0 19 8 10" width={3.4} />
+      <FaceWithoutEyes />
     </>
   );
 }

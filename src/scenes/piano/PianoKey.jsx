@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Sprite } from '../engine/Sprite';
 import { useCoordinates } from '../engine/spriteContexts';
-import { EyeSprites } from '../shared/EyeSprites';
+import { ExpressiveEyes } from '../shared/ExpressiveEyes';
 import {
   EYES,
   FaceBase,
@@ -35,7 +35,7 @@ function KeyFace({ keyIndex, scale, highContrast }) {
       maxScale={scale}
       art={<FaceBase keyIndex={keyIndex} highContrast={highContrast} />}
     >
-      <EyeSprites index={keyIndex} {...EYES} />
+      <ExpressiveEyes index={keyIndex} {...EYES} />
       <Sprite name="smiles" {...mouthProps} art={<Smile keyIndex={keyIndex} />} />
       <Sprite name="mouths" {...mouthProps} art={<SingingMouth />} />
     </Sprite>

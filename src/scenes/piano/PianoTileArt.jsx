@@ -1,4 +1,4 @@
-import { OpenEyes, SmilingEyes } from '../../components/art/expressions';
+import { OpenEyes, SmilingEyes, StillEyes } from '../../components/art/faceParts';
 import { Transform } from '../../components/art/primitives';
 import { TileCanvas } from '../engine/TileCanvas';
 import {
@@ -40,9 +40,7 @@ function TileKey({ keyIndex, highContrast }) {
         <Cap {...keyProps} />
         <Transform scale={0.275}>
           <FaceBase keyIndex={keyIndex} highContrast={highContrast} />
-          <Transform {...EYES.anchor}>
-            <Eyes x={EYES.x} radius={EYES.radius} />
-          </Transform>
+          <StillEyes Eyes={Eyes} {...EYES} />
           <Transform {...MOUTH_ANCHOR} scale={1.2}>
             {isSinging ? <SingingMouth /> : <Smile keyIndex={keyIndex} />}
           </Transform>

@@ -1,8 +1,7 @@
 import { Ellipse, Rect } from 'react-native-svg';
-import { OpenMouth } from '../../components/art/expressions';
-import { Cheeks } from '../../components/art/Face';
+import { Cheeks, OpenMouth } from '../../components/art/faceParts';
 import { LinearPaint } from '../../components/art/gradients';
-import { Mirrored, RoundedShape, Stroke, Transform } from '../../components/art/primitives';
+import { RoundedShape, Stroke, Transform } from '../../components/art/primitives';
 import { HIGH_CONTRAST_PLAY_COLORS, PLAY_COLORS } from '../../constants/playColors';
 
 export const BACKGROUND_COLORS = ['#2E2A5A', '#41357A'];
@@ -88,10 +87,6 @@ export function FaceBase({ keyIndex, highContrast }) {
   return (
     <>
       {highContrast && <Ellipse cy={2} rx={54} ry={38} fill={HIGH_CONTRAST_KEY_COLORS[keyIndex]} />}
-      {/* Without a light underlay, translucent pink turns grey on green and blue. */}
-      <Mirrored>
-        <Ellipse cx={39} cy={9} rx={10} ry={7} fill="#FFD9DF" fillOpacity={0.85} />
-      </Mirrored>
       <Cheeks x={39} y={9} radius={10} />
     </>
   );

@@ -3,7 +3,8 @@
 import { clamp, easeInOut, lerp } from '../engine/math.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
 import { createSprite, setScale } from '../engine/sprites.worklet';
-import { stepEyes, stepGaze } from '../shared/faces.worklet';
+import { stepExpressiveEyes } from '../shared/expressiveEyes.worklet';
+import { stepGaze } from '../shared/gaze.worklet';
 import { createSpring, stepSpring } from '../shared/springs.worklet';
 import { getKeyboardLayout, getKeyPosition } from './layout.worklet';
 import { KEY_NOTES, NOTE_DURATION_S } from './scale.worklet';
@@ -89,7 +90,7 @@ export function stepKey(state, key, deltaS) {
   stepSpring(key.voice, loudness, unscaledDeltaS);
   stepSpring(key.accent, 0, deltaS);
   stepGaze(state, state.sprites.faces[key.index], key, deltaS);
-  stepEyes(state, key.index, isDown || loudness > 0.2, deltaS);
+  stepExpressiveEyes(state, key.index, isDown || loudness > 0.2, deltaS);
 
   key.y = key.restY + KEY_TRAVEL * key.depth.value;
   poseFace(state, key);

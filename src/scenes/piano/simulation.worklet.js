@@ -2,8 +2,9 @@
 
 import { getParticleCount } from '../engine/motion.worklet';
 import { createParts, createPool, stepPool } from '../engine/sprites.worklet';
-import { createFacePools, createGazeTarget } from '../shared/faces.worklet';
+import { createExpressiveEyePools } from '../shared/expressiveEyes.worklet';
 import { stepFloater } from '../shared/floaters.worklet';
+import { createGazeTarget, createGazingFaces } from '../shared/gaze.worklet';
 import { createKeys, stepKey } from './keys.worklet';
 import { KEY_NOTES } from './scale.worklet';
 import { handleTouchDown, handleTouchMove, handleTouchUp } from './touches.worklet';
@@ -21,7 +22,8 @@ function createState(state) {
     sprites: {
       keys: createKeys(state),
       rings: createParts(keyCount * getRingsPerKey(state.motion)),
-      ...createFacePools(keyCount),
+      faces: createGazingFaces(keyCount),
+      ...createExpressiveEyePools(keyCount),
       smiles: createParts(keyCount),
       mouths: createParts(keyCount),
       notes: createPool(24),

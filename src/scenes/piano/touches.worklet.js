@@ -1,7 +1,7 @@
 'worklet';
 
-import { setGazeTarget } from '../shared/faces.worklet';
 import { spawnFloater } from '../shared/floaters.worklet';
+import { setGazeTarget } from '../shared/gaze.worklet';
 import { strikeKey } from './keys.worklet';
 import { getKeyboardPosition } from './layout.worklet';
 

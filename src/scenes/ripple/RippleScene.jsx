@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { Face } from '../../components/art/Face';
 import { FishBody, FishTail } from '../../components/art/Fish';
 import { Halo } from '../../components/art/gradients';
-import { Transform } from '../../components/art/primitives';
 import { getParticleCount } from '../engine/motion.worklet';
 import { SceneBackground } from '../engine/SceneBackground';
 import { Sprite, SpritePool } from '../engine/Sprite';
@@ -53,11 +52,7 @@ function PondBed() {
 
 function FishSprite({ index, size }) {
   const colors = FISH_COLORS[index];
-  const face = (
-    <Transform scale={0.8}>
-      <Face />
-    </Transform>
-  );
+  const face = <Face scale={0.8} />;
   return (
     <Sprite name="fish" index={index} width={150} height={90} maxScale={1.3 * size}>
       <Sprite

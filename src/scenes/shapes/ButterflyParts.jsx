@@ -1,5 +1,6 @@
+import { FaceWithoutEyes, getFaceEyes } from '../../components/art/Face';
 import { Sprite } from '../engine/Sprite';
-import { BlinkingEyes, CheeksAndSmile } from '../shared/ReactiveFace';
+import { EyesSprite } from '../shared/EyesSprite';
 import { ButterflyBody, ButterflyHead, ForeWings, HEAD_FACE_SCALE, HindWings } from './art';
 
 /** The nested sprites of the butterfly at `index`, from back to front. */
@@ -8,7 +9,7 @@ export function ButterflyParts({ index, highContrast }) {
   const headArt = (
     <>
       <ButterflyHead {...artProps} />
-      <CheeksAndSmile scale={HEAD_FACE_SCALE} />
+      <FaceWithoutEyes scale={HEAD_FACE_SCALE} />
     </>
   );
   return (
@@ -35,7 +36,7 @@ export function ButterflyParts({ index, highContrast }) {
         art={<ButterflyBody highContrast={highContrast} />}
       />
       <Sprite name="heads" index={index} width={64} height={64} maxScale={1.5} art={headArt}>
-        <BlinkingEyes name="butterflyEyes" index={index} scale={HEAD_FACE_SCALE} />
+        <EyesSprite name="butterflyEyes" index={index} {...getFaceEyes(HEAD_FACE_SCALE)} />
       </Sprite>
     </>
   );

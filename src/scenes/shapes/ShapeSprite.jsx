@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { FaceWithoutEyes } from '../../components/art/Face';
 import { HIGH_CONTRAST_PLAY_COLORS } from '../../constants/playColors';
 import { lerp } from '../engine/math.worklet';
 import { Sprite } from '../engine/Sprite';
 import { useCoordinates, useSharedPoses } from '../engine/spriteContexts';
-import { CheeksAndSmile, ReactiveFace } from '../shared/ReactiveFace';
+import { ReactiveFace } from '../shared/ReactiveFace';
 import { StillArt } from '../shared/StillArt';
 import { getShapeColors, SHAPE_FACE_SCALE, SQUARE_CORNER_RADIUS, SQUARE_SIZE_RATIO } from './art';
 import { CIRCLE_DIAMETER } from './butterflies.worklet';
@@ -49,7 +50,7 @@ export function ShapeSprite({ index, maxScale, highContrast }) {
     >
       <MorphingBody index={index} highContrast={highContrast} />
       <StillArt width={72 * SHAPE_FACE_SCALE} height={32 * SHAPE_FACE_SCALE}>
-        <CheeksAndSmile scale={SHAPE_FACE_SCALE} />
+        <FaceWithoutEyes scale={SHAPE_FACE_SCALE} />
       </StillArt>
       <ReactiveFace index={index} scale={SHAPE_FACE_SCALE} />
     </Sprite>

@@ -39,9 +39,7 @@ function Butterfly(artProps) {
       <ButterflyBody {...artProps} />
       <Transform y={HEAD_OFFSET_Y}>
         <ButterflyHead {...artProps} />
-        <Transform scale={HEAD_FACE_SCALE}>
-          <Face />
-        </Transform>
+        <Face scale={HEAD_FACE_SCALE} />
       </Transform>
     </>
   );

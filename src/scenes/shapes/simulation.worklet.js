@@ -2,7 +2,7 @@
 
 import { createPool, stepPool } from '../engine/sprites.worklet';
 import { getAreaScale } from '../shared/layout.worklet';
-import { createReactiveFacePools, stepFace } from '../shared/reactiveFace.worklet';
+import { createReactiveFacePools, stepReactiveFace } from '../shared/reactiveFace.worklet';
 import { createButterflyPools, stepButterfly } from './butterflies.worklet';
 import { createFlowers, createStars, stepOrnament } from './ornaments.worklet';
 import { createShapes, startNextHop, stepShape } from './shapes.worklet';
@@ -31,7 +31,7 @@ function stepState(state, deltaS) {
   stepPool(state, sprites.stars, stepOrnament, deltaS);
   stepPool(state, sprites.flowers, stepOrnament, deltaS);
   stepPool(state, sprites.shapes, stepShape, deltaS);
-  stepPool(state, sprites.shapes, stepFace, deltaS);
+  stepPool(state, sprites.shapes, stepReactiveFace, deltaS);
   stepPool(state, sprites.butterflies, stepButterfly, deltaS);
   stepPool(state, sprites.trailDots, stepTrailDot, deltaS);
   stepPool(state, sprites.starRings, stepStarRing, deltaS);

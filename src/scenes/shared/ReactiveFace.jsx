@@ -1,39 +1,11 @@
 import { Ellipse } from 'react-native-svg';
-import { OpenEyes } from '../../components/art/expressions';
-import { Cheeks } from '../../components/art/Face';
-import { RoundedShape, Stroke, Transform } from '../../components/art/primitives';
+import { getFaceEyes } from '../../components/art/Face';
+import { RoundedShape, Transform } from '../../components/art/primitives';
 import { PLAY_COLORS } from '../../constants/playColors';
 import { Sprite } from '../engine/Sprite';
+import { EyesSprite } from './EyesSprite';
 
-/** The still part of a face, which goes into the art under `ReactiveFace` or `BlinkingEyes`. */
-export function CheeksAndSmile({ scale }) {
-  return (
-    <Transform scale={scale}>
-      <Cheeks x={27} y={8} radius={7} />
-      <Stroke d="M-8 8Q0 17 8 8" width={3.4} />
-    </Transform>
-  );
-}
-
-export function BlinkingEyes({ name, index, scale }) {
-  const art = (
-    <Transform scale={scale}>
-      <OpenEyes x={16} radius={5} />
-    </Transform>
-  );
-  return (
-    <Sprite
-      name={name}
-      index={index}
-      anchor={{ x: 0, y: -4 * scale }}
-      width={46 * scale}
-      height={14 * scale}
-      art={art}
-    />
-  );
-}
-
-/** The eyes that `stepFace` moves, and the open mouth that it scales up over the smile. */
+/** The eyes and the open mouth that `stepReactiveFace` moves over a `FaceWithoutEyes`. */
 export function ReactiveFace({ index, scale }) {
   const mouthArt = (
     <Transform scale={scale}>
@@ -42,12 +14,12 @@ export function ReactiveFace({ index, scale }) {
         color={PLAY_COLORS.face}
         cornerRadius={2}
       />
-      <Ellipse cy={9.2} rx={4.8} ry={3.2} fill={PLAY_COLORS.cheek} />
+      <Ellipse cy={9.2} rx={4.8} ry={3.2} fill={PLAY_COLORS.tongue} />
     </Transform>
   );
   return (
     <>
-      <BlinkingEyes name="eyes" index={index} scale={scale} />
+      <EyesSprite name="eyes" index={index} {...getFaceEyes(scale)} />
       <Sprite
         name="mouths"
         index={index}

@@ -1,4 +1,4 @@
-import { createReactiveFacePools, startReaction, stepFace } from './reactiveFace.worklet';
+import { createReactiveFacePools, startReaction, stepReactiveFace } from './reactiveFace.worklet';
 
 const CHARACTER = { index: 0, x: 100, y: 100 };
 const FRAME_S = 0.01;
@@ -8,7 +8,7 @@ function createFace() {
   function advanceSeconds(durationS) {
     for (let frame = 0; frame < Math.round(durationS / FRAME_S); frame++) {
       state.timeS += FRAME_S;
-      stepFace(state, CHARACTER, FRAME_S);
+      stepReactiveFace(state, CHARACTER, FRAME_S);
     }
   }
   return { state, advanceSeconds, eyes: state.sprites.eyes[0], mouth: state.sprites.mouths[0] };

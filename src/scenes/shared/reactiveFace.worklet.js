@@ -29,7 +29,7 @@ export function startReaction(state, character, point) {
 }
 
 // Linear steps reach their targets exactly, so a face at rest costs no native update.
-export function stepFace(state, { index }, deltaS) {
+export function stepReactiveFace(state, { index }, deltaS) {
   const eyes = state.sprites.eyes[index];
   const mouth = state.sprites.mouths[index];
   const reaction = state.timeS < mouth.closeAtS ? 1 : 0;

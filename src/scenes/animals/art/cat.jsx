@@ -1,6 +1,5 @@
 import { Circle, Ellipse, Path } from 'react-native-svg';
-import { OpenMouth } from '../../../components/art/expressions';
-import { Cheeks } from '../../../components/art/Face';
+import { Cheeks, OpenMouth } from '../../../components/art/faceParts';
 import { Fish } from '../../../components/art/Fish';
 import { Mirrored, RoundedShape, Stroke, Transform } from '../../../components/art/primitives';
 import { PLAY_COLORS } from '../../../constants/playColors';

@@ -1,5 +1,5 @@
 import { Circle, Ellipse, Path } from 'react-native-svg';
-import { OpenMouth } from '../../../components/art/expressions';
+import { OpenMouth } from '../../../components/art/faceParts';
 import { Flower } from '../../../components/art/Flower';
 import { Mirrored, RoundedShape, Stroke, Transform } from '../../../components/art/primitives';
 import { PLAY_COLORS } from '../../../constants/playColors';
