@@ -6,6 +6,7 @@ export const PLAY_COLORS = {
   sky: '#4FB3F6',
   violet: '#9B82F3',
   pink: '#FF8FC0',
+  spark: '#FFF6D8',
   face: '#27304A',
   cheek: '#FFADBA',
   tongue: '#FF6F8E',

@@ -1,6 +1,6 @@
 import { Circle, Ellipse } from 'react-native-svg';
 import { PLAY_COLORS } from '../../constants/playColors';
-import { Transform } from './primitives';
+import { RadialInstances } from './primitives';
 
 const PETAL_COUNT = 7;
 
@@ -8,11 +8,9 @@ const PETAL_COUNT = 7;
 export function Flower({ color = '#FFD3E6' }) {
   return (
     <>
-      {Array.from({ length: PETAL_COUNT }, (_, index) => (
-        <Transform key={index} rotationDeg={(360 * index) / PETAL_COUNT}>
-          <Ellipse cx={15} rx={14} ry={8} fill={color} />
-        </Transform>
-      ))}
+      <RadialInstances count={PETAL_COUNT}>
+        {() => <Ellipse cx={15} rx={14} ry={8} fill={color} />}
+      </RadialInstances>
       <Circle r={8} fill={PLAY_COLORS.amber} />
     </>
   );

@@ -9,10 +9,10 @@ export function Star({ color = PLAY_COLORS.lemon }) {
   return <RoundedShape d={STAR_PATH} color={color} cornerRadius={7} />;
 }
 
-export function SmilingStar({ color }) {
+export function SmilingStar() {
   return (
     <>
-      <Star color={color} />
+      <Star />
       <Face scale={0.82} />
     </>
   );

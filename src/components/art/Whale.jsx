@@ -1,4 +1,5 @@
 import { Circle, Path } from 'react-native-svg';
+import { HIGH_CONTRAST_PLAY_COLORS } from '../../constants/playColors';
 import { Cheek, Eye } from './faceParts';
 import { LinearPaint } from './gradients';
 import { Stroke, Transform } from './primitives';
@@ -21,12 +22,14 @@ export const WHALE_ANCHORS = {
   mouth: { x: -61, y: 12 },
 };
 
-/** The whale without its moving parts, 240 wide and 136 high. `color` replaces its skin. */
-export function WhaleBody({ color }) {
+/** The whale without its moving parts, 240 wide and 136 high. */
+export function WhaleBody({ highContrast }) {
   return (
     <>
       <LinearPaint stops={SKIN_STOPS}>
-        {paint => <Path d={BODY_PATH} fill={color ?? paint} />}
+        {paint => (
+          <Path d={BODY_PATH} fill={highContrast ? HIGH_CONTRAST_PLAY_COLORS.white : paint} />
+        )}
       </LinearPaint>
       <Path d={BELLY_PATH} fill="#F0FFFA" />
       <Cheek x={-20} y={8} radius={11} />
@@ -38,8 +41,8 @@ export function WhaleBody({ color }) {
   );
 }
 
-export function WhaleTail({ color = BACK_COLOR }) {
-  return <Path d={TAIL_PATH} fill={color} />;
+export function WhaleTail({ highContrast }) {
+  return <Path d={TAIL_PATH} fill={highContrast ? HIGH_CONTRAST_PLAY_COLORS.white : BACK_COLOR} />;
 }
 
 export function WhaleFin() {
@@ -50,12 +53,12 @@ export function WhaleEye({ isClosed = false }) {
   return isClosed ? <Stroke d="M-9 -1Q0 8 9 -1" width={4} /> : <Eye radius={7.5} />;
 }
 
-export function Whale({ color, isAsleep = false }) {
+export function Whale({ highContrast, isAsleep = false }) {
   return (
     <>
-      <WhaleBody color={color} />
+      <WhaleBody highContrast={highContrast} />
       <Transform {...WHALE_ANCHORS.tail}>
-        <WhaleTail color={color} />
+        <WhaleTail highContrast={highContrast} />
       </Transform>
       <Transform {...WHALE_ANCHORS.fin}>
         <WhaleFin />

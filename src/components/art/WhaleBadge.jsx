@@ -3,7 +3,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { Bubble } from './Bubble';
 import { LinearPaint } from './gradients';
-import { Transform } from './primitives';
+import { Instances, Transform } from './primitives';
 import { Star } from './Star';
 import { Whale } from './Whale';
 
@@ -34,11 +34,13 @@ export function WhaleBadge({ size, isAsleep = false }) {
         <LinearPaint stops={isAsleep ? NIGHT_STOPS : DAY_STOPS}>
           {paint => <Circle r={100} fill={paint} />}
         </LinearPaint>
-        {(isAsleep ? STARS : BUBBLES).map((transform, index) => (
-          <Transform key={index} {...transform}>
-            {isAsleep ? <Star color="#FFF0B8" /> : <Bubble tintIndex={index} rimWidth={4} />}
-          </Transform>
-        ))}
+        {isAsleep ? (
+          <Instances transforms={STARS}>{() => <Star color="#FFF0B8" />}</Instances>
+        ) : (
+          <Instances transforms={BUBBLES}>
+            {index => <Bubble tintIndex={index} rimWidth={4} />}
+          </Instances>
+        )}
         <Transform x={-13} y={27} scale={0.65}>
           <Whale isAsleep={isAsleep} />
         </Transform>

@@ -39,3 +39,20 @@ export function RoundedShape({ d, color, cornerRadius }) {
     <Path d={d} fill={color} stroke={color} strokeWidth={2 * cornerRadius} strokeLinejoin="round" />
   );
 }
+
+/** Draws `children(index)` under each of `transforms`, which are props of `Transform`. */
+export function Instances({ transforms, children }) {
+  return transforms.map((transform, index) => (
+    <Transform key={index} {...transform}>
+      {children(index)}
+    </Transform>
+  ));
+}
+
+/** Draws `children(index)` at `count` even rotations around the origin. */
+export function RadialInstances({ count, children }) {
+  const transforms = Array.from({ length: count }, (_, index) => ({
+    rotationDeg: (360 * index) / count,
+  }));
+  return <Instances transforms={transforms}>{children}</Instances>;
+}

@@ -8,7 +8,6 @@ import { Stroke, Transform } from '../../components/art/primitives';
 import { StarField } from '../../components/art/StarField';
 import { Wave } from '../../components/art/Wave';
 import { Whale } from '../../components/art/Whale';
-import { HIGH_CONTRAST_PLAY_COLORS } from '../../constants/playColors';
 import { useTheme } from '../../context/ThemeContext';
 import { SceneBackground } from '../engine/SceneBackground';
 import { getViewport } from '../engine/viewport';
@@ -75,22 +74,11 @@ export function AllDoneArt() {
       {!highContrast && <NightWave {...waveProps} level={184} color="#303F8C" />}
       <Animated.View style={[styles.whale, BREATHING_ANIMATION, whaleStyle]}>
         <Svg width={286 * scale} height={160 * scale} viewBox="-115 -74 260 146">
-          <Whale isAsleep color={highContrast ? HIGH_CONTRAST_PLAY_COLORS.white : undefined} />
+          <Whale isAsleep highContrast={highContrast} />
         </Svg>
       </Animated.View>
-      {highContrast ? (
-        <NightWave
-          {...waveProps}
-          level={146}
-          color="#000000"
-          outlineColor={HIGH_CONTRAST_PLAY_COLORS.aqua}
-        />
-      ) : (
-        <>
-          <NightWave {...waveProps} level={146} color="#25306F" />
-          <NightWave {...waveProps} level={84} color="#1B2455" />
-        </>
-      )}
+      <NightWave {...waveProps} level={146} color="#25306F" highContrast={highContrast} />
+      {!highContrast && <NightWave {...waveProps} level={84} color="#1B2455" />}
     </View>
   );
 }

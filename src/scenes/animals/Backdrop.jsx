@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Cloud } from '../../components/art/Cloud';
-import { Stroke, Transform } from '../../components/art/primitives';
+import { Instances, Stroke, Transform } from '../../components/art/primitives';
 import { HIGH_CONTRAST_PLAY_COLORS } from '../../constants/playColors';
 import { useCoordinates } from '../engine/spriteContexts';
 import { getQuadrantLayout, getQuadrantOrigin } from './layout.worklet';
@@ -21,11 +21,7 @@ function Landscape({ width, height, scale, groundY, colors }) {
     <>
       <Rect width={width} height={height} fill={colors.sky} />
       <Transform x={width / 2} y={groundY} scale={scale}>
-        {BUSHES.map((transform, index) => (
-          <Transform key={index} {...transform}>
-            <Cloud color={colors.bush} />
-          </Transform>
-        ))}
+        <Instances transforms={BUSHES}>{() => <Cloud color={colors.bush} />}</Instances>
       </Transform>
       <Path d={`${horizonPath}V${height}H0Z`} fill={colors.ground} />
       {colors.horizon && <Stroke d={horizonPath} width={6} color={colors.horizon} />}

@@ -1,6 +1,6 @@
 import { Cloud } from '../../components/art/Cloud';
 import { Face } from '../../components/art/Face';
-import { Transform } from '../../components/art/primitives';
+import { Instances, Transform } from '../../components/art/primitives';
 import { TileCanvas } from '../engine/TileCanvas';
 import { TileHills } from '../shared/Hills';
 import {
@@ -42,11 +42,9 @@ export function BalloonsTileArt({ highContrast }) {
           <Face scale={FACE_SCALE} />
         </Transform>
       ))}
-      {CONFETTI_ROWS.map((transform, index) => (
-        <Transform key={index} {...transform}>
-          <ConfettiRow index={index} highContrast={highContrast} />
-        </Transform>
-      ))}
+      <Instances transforms={CONFETTI_ROWS}>
+        {index => <ConfettiRow index={index} highContrast={highContrast} />}
+      </Instances>
     </TileCanvas>
   );
 }

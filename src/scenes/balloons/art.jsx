@@ -2,8 +2,7 @@ import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { Mirrored, RoundedShape, Stroke, Transform } from '../../components/art/primitives';
 import { Star } from '../../components/art/Star';
 import { HIGH_CONTRAST_PLAY_COLORS, PLAY_COLORS } from '../../constants/playColors';
-import { getCharacterPaint, getFillColor } from '../shared/characterPaint';
-import { getSceneryPaint } from '../shared/Hills';
+import { getCharacterPaint, getFillColor, getSceneryPaint } from '../shared/paint';
 
 export const SKY_COLORS = ['#7FD0F8', '#B5E4FA', '#E6F5F8', '#FFF0D2'];
 export const HILL_COLORS = ['#A8E6BA', '#7ED6A2'];

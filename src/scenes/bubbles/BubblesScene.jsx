@@ -10,7 +10,7 @@ import { getParticleCount } from '../engine/motion.worklet';
 import { SceneBackground } from '../engine/SceneBackground';
 import { Sprite, SpritePool } from '../engine/Sprite';
 import { DriftingClouds } from '../shared/DriftingClouds';
-import { Droplets, getWhaleColor, Ring, SeaWave, Splash, Toy, WhaleMouth } from './art';
+import { Droplets, Ring, SeaWave, Splash, Toy, WhaleMouth } from './art';
 import { BUBBLE_ART_RADIUS, MAX_BUBBLE_RADIUS, MAX_SMALL_BUBBLE_RADIUS } from './bubbles.worklet';
 import { WAVES } from './scenery.worklet';
 import { TOY_KINDS } from './toys.worklet';
@@ -29,15 +29,14 @@ function WaveSprite({ index, sceneWidth, highContrast }) {
 }
 
 function WhaleSprite({ highContrast }) {
-  const color = getWhaleColor(highContrast);
   return (
-    <Sprite name="whale" width={244} height={136} art={<WhaleBody color={color} />}>
+    <Sprite name="whale" width={244} height={136} art={<WhaleBody highContrast={highContrast} />}>
       <Sprite
         name="whaleTail"
         anchor={WHALE_ANCHORS.tail}
         width={68}
         height={68}
-        art={<WhaleTail color={color} />}
+        art={<WhaleTail highContrast={highContrast} />}
       />
       <Sprite
         name="whaleFin"

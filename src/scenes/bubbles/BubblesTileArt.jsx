@@ -1,9 +1,9 @@
 import { Bubble } from '../../components/art/Bubble';
-import { Transform } from '../../components/art/primitives';
+import { Instances, Transform } from '../../components/art/primitives';
 import { SmilingStar } from '../../components/art/Star';
 import { Whale } from '../../components/art/Whale';
 import { TileCanvas } from '../engine/TileCanvas';
-import { getWhaleColor, SeaWave } from './art';
+import { SeaWave } from './art';
 
 const SKY_COLORS = ['#3573D3', '#62B8EC'];
 const BUBBLES = [
@@ -21,16 +21,14 @@ export function BubblesTileArt({ highContrast }) {
       <Transform y={-14} rotationDeg={-8} scale={0.4}>
         <SmilingStar />
       </Transform>
-      {BUBBLES.map((transform, index) => (
-        <Transform key={index} {...transform}>
-          <Bubble tintIndex={index} rimWidth={3} highContrast={highContrast} />
-        </Transform>
-      ))}
+      <Instances transforms={BUBBLES}>
+        {index => <Bubble tintIndex={index} rimWidth={3} highContrast={highContrast} />}
+      </Instances>
       <Transform y={44} scale={0.6}>
         <SeaWave layerIndex={0} width={720} depth={40} highContrast={highContrast} />
       </Transform>
       <Transform x={98} y={36} scale={0.44}>
-        <Whale color={getWhaleColor(highContrast)} />
+        <Whale highContrast={highContrast} />
       </Transform>
       <Transform y={58} scale={0.6}>
         <SeaWave layerIndex={1} width={600} depth={20} highContrast={highContrast} />

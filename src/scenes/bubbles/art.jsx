@@ -1,28 +1,26 @@
 import { Circle, Ellipse, Path } from 'react-native-svg';
 import { Cheek, Eye } from '../../components/art/faceParts';
 import { Fish } from '../../components/art/Fish';
-import { Mirrored, RoundedShape, Stroke, Transform } from '../../components/art/primitives';
+import {
+  Mirrored,
+  RadialInstances,
+  RoundedShape,
+  Stroke,
+  Transform,
+} from '../../components/art/primitives';
 import { SmilingStar } from '../../components/art/Star';
 import { Wave } from '../../components/art/Wave';
-import { HIGH_CONTRAST_PLAY_COLORS, PLAY_COLORS } from '../../constants/playColors';
+import { PLAY_COLORS } from '../../constants/playColors';
 
 const DROPLET_COLORS = ['#FFFFFF', '#FFC9EE', '#B8FFF0'];
 const WAVE_COLORS = ['#56B5EA', '#3092DA', '#2271BF'];
 
-export function getWhaleColor(highContrast) {
-  return highContrast ? HIGH_CONTRAST_PLAY_COLORS.white : undefined;
-}
-
 /** One of the sea's three layers. High contrast outlines the two in front of the whale. */
 export function SeaWave({ layerIndex, highContrast, ...waveProps }) {
-  if (!highContrast) {
-    return <Wave color={WAVE_COLORS[layerIndex]} {...waveProps} />;
+  if (highContrast && layerIndex === 0) {
+    return null;
   }
-  return (
-    layerIndex > 0 && (
-      <Wave color="#000000" outlineColor={HIGH_CONTRAST_PLAY_COLORS.aqua} {...waveProps} />
-    )
-  );
+  return <Wave color={WAVE_COLORS[layerIndex]} highContrast={highContrast} {...waveProps} />;
 }
 
 export function WhaleMouth() {
@@ -72,16 +70,18 @@ export function Ring({ highContrast }) {
 }
 
 export function Droplets({ count }) {
-  return Array.from({ length: count }, (_, index) => (
-    <Transform key={index} rotationDeg={(360 * index) / count}>
-      <Ellipse
-        cx={index % 2 ? 44 : 49}
-        rx={index % 2 ? 2.8 : 5.5}
-        ry={2.8}
-        fill={DROPLET_COLORS[index % DROPLET_COLORS.length]}
-      />
-    </Transform>
-  ));
+  return (
+    <RadialInstances count={count}>
+      {index => (
+        <Ellipse
+          cx={index % 2 ? 44 : 49}
+          rx={index % 2 ? 2.8 : 5.5}
+          ry={2.8}
+          fill={DROPLET_COLORS[index % DROPLET_COLORS.length]}
+        />
+      )}
+    </RadialInstances>
+  );
 }
 
 export function Splash() {

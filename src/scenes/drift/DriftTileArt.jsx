@@ -1,5 +1,5 @@
 import { Halo } from '../../components/art/gradients';
-import { Transform } from '../../components/art/primitives';
+import { Instances, Transform } from '../../components/art/primitives';
 import { TileCanvas } from '../engine/TileCanvas';
 import { Mote, Orb, OrbHalo, WASH_COLORS } from './art';
 import { PALETTES } from './background.worklet';
@@ -27,23 +27,20 @@ const MOTES = [
 export function DriftTileArt({ highContrast }) {
   return (
     <TileCanvas colors={PALETTES[0]} highContrast={highContrast}>
-      {!highContrast &&
-        WASHES.map((transform, index) => (
-          <Transform key={index} {...transform}>
-            <Halo radius={130} color={WASH_COLORS[index]} opacity={0.45} />
-          </Transform>
-        ))}
+      {!highContrast && (
+        <Instances transforms={WASHES}>
+          {index => <Halo radius={130} color={WASH_COLORS[index]} opacity={0.45} />}
+        </Instances>
+      )}
       {ORBS.map((transform, index) => (
         <Transform key={index} {...transform}>
           <Orb tintIndex={index} highContrast={highContrast} />
           {!highContrast && <OrbHalo tintIndex={index} />}
         </Transform>
       ))}
-      {MOTES.map((transform, index) => (
-        <Transform key={index} {...transform}>
-          <Mote tintIndex={index} highContrast={highContrast} />
-        </Transform>
-      ))}
+      <Instances transforms={MOTES}>
+        {index => <Mote tintIndex={index} highContrast={highContrast} />}
+      </Instances>
     </TileCanvas>
   );
 }

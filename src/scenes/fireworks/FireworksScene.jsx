@@ -1,4 +1,5 @@
 import { FaceWithoutEyes } from '../../components/art/Face';
+import { Sparkle } from '../../components/art/Sparkle';
 import { StarField } from '../../components/art/StarField';
 import { SceneBackground } from '../engine/SceneBackground';
 import { Sprite, SpritePool } from '../engine/Sprite';
@@ -14,7 +15,6 @@ import {
   Rocket,
   SKY_COLORS,
   Spark,
-  Sparkle,
 } from './art';
 import { Bloom, BLOOM_ART_SIZE, Embers, getBloomColor } from './bloomArt';
 
@@ -81,7 +81,7 @@ export function FireworksScene({ width, height, highContrast, motion }) {
         name="glitter"
         width={28}
         height={28}
-        renderArt={index => <Sparkle color={getBloomColor(index, highContrast)} />}
+        renderArt={index => <Sparkle scale={1.2} color={getBloomColor(index, highContrast)} />}
       />
       <SpritePool
         name="sparks"

@@ -1,9 +1,10 @@
 import { Face } from '../../components/art/Face';
-import { Transform } from '../../components/art/primitives';
+import { Instances, Transform } from '../../components/art/primitives';
+import { Sparkle } from '../../components/art/Sparkle';
 import { TileCanvas } from '../engine/TileCanvas';
 import { TileHills } from '../shared/Hills';
-import { HILL_COLORS, House, MOON_FACE_SCALE, MoonBody, Pine, SKY_COLORS, Sparkle } from './art';
-import { Bloom, SPARK_COLOR } from './bloomArt';
+import { HILL_COLORS, House, MOON_FACE_SCALE, MoonBody, Pine, SKY_COLORS } from './art';
+import { Bloom } from './bloomArt';
 
 const BLOOMS = [
   { x: -42, y: -12, scale: 0.6 },
@@ -28,21 +29,15 @@ const STARS = [
 export function FireworksTileArt({ highContrast }) {
   return (
     <TileCanvas colors={SKY_COLORS} highContrast={highContrast}>
-      {STARS.map((transform, index) => (
-        <Transform key={index} {...transform}>
-          <Sparkle color={SPARK_COLOR} />
-        </Transform>
-      ))}
+      <Instances transforms={STARS}>{() => <Sparkle scale={1.2} />}</Instances>
       <Transform x={144} y={-30} scale={0.52} rotationDeg={8}>
         <MoonBody highContrast={highContrast} />
         <Face scale={MOON_FACE_SCALE} />
       </Transform>
       <TileHills colors={HILL_COLORS} landmarks={VILLAGE} highContrast={highContrast} />
-      {BLOOMS.map((transform, index) => (
-        <Transform key={index} {...transform}>
-          <Bloom index={index} highContrast={highContrast} />
-        </Transform>
-      ))}
+      <Instances transforms={BLOOMS}>
+        {index => <Bloom index={index} highContrast={highContrast} />}
+      </Instances>
     </TileCanvas>
   );
 }

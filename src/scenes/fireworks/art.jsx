@@ -1,36 +1,27 @@
 import { Circle, Path, Rect } from 'react-native-svg';
 import { Halo, LinearPaint } from '../../components/art/gradients';
-import { Mirrored, RoundedShape, Transform } from '../../components/art/primitives';
+import { Mirrored, RoundedShape } from '../../components/art/primitives';
+import { Sparkle } from '../../components/art/Sparkle';
 import { HIGH_CONTRAST_PLAY_COLORS, PLAY_COLORS } from '../../constants/playColors';
-import { getCharacterPaint } from '../shared/characterPaint';
-import { getSceneryPaint } from '../shared/Hills';
-import { SPARK_COLOR } from './bloomArt';
+import { getCharacterPaint, getSceneryPaint } from '../shared/paint';
 
 export const SKY_COLORS = ['#121541', '#1F1C58', '#37256C', '#7A3E86'];
 export const HILL_COLORS = ['#211C56', '#151340'];
 export const MOON_FACE_SCALE = 0.78;
 
 const SILHOUETTE_COLOR = '#1B184C';
-const SPARKLE_PATH = 'M0 -12Q2 -2 12 0Q2 2 0 12Q-2 2 -12 0Q-2 -2 0 -12Z';
 const EXHAUST_STOPS = [
-  [0, SPARK_COLOR],
+  [0, PLAY_COLORS.spark],
   [0.25, PLAY_COLORS.amber, 0.85],
   [1, PLAY_COLORS.coral, 0],
 ];
-
-/** A four-pointed star, 28 across. */
-export function Sparkle({ color }) {
-  return <RoundedShape d={SPARKLE_PATH} color={color} cornerRadius={1} />;
-}
 
 /** A sparkle that shows around a fingertip, 76 across. */
 export function Spark({ highContrast }) {
   return (
     <>
       {!highContrast && <Halo radius={38} color={PLAY_COLORS.lemon} opacity={0.5} />}
-      <Transform scale={2.3}>
-        <Sparkle color={SPARK_COLOR} />
-      </Transform>
+      <Sparkle scale={2.76} />
     </>
   );
 }
@@ -45,7 +36,7 @@ export function Rocket({ color }) {
       <Mirrored>
         <RoundedShape d="M8 2Q16 8 15 19L6 13Z" color={color} cornerRadius={1.5} />
       </Mirrored>
-      <Path d="M0 -24C12 -14 13 2 7 15H-7C-13 2 -12 -14 0 -24Z" fill={SPARK_COLOR} />
+      <Path d="M0 -24C12 -14 13 2 7 15H-7C-13 2 -12 -14 0 -24Z" fill={PLAY_COLORS.spark} />
       <RoundedShape d="M0 -24Q6 -19 8 -12H-8Q-6 -19 0 -24Z" color={color} cornerRadius={1} />
       <Circle cy={-1} r={4.4} fill={color} />
     </>

@@ -2,12 +2,11 @@ import { Path } from 'react-native-svg';
 import { Halo } from '../../components/art/gradients';
 import { Stroke } from '../../components/art/primitives';
 import { PLAY_COLORS } from '../../constants/playColors';
-import { getFillColor } from '../shared/characterPaint';
+import { getFillColor } from '../shared/paint';
 import { getBloomKind } from './blooms.worklet';
 import { getOutlinePoints } from './outlines';
 
 export const BLOOM_ART_SIZE = 164;
-export const SPARK_COLOR = '#FFF6D8';
 
 const { pink, lemon, coral, mint, amber, sky } = PLAY_COLORS;
 const LILAC = '#B9A4FF';
@@ -86,7 +85,7 @@ export function Bloom(props) {
       {!props.highContrast && <Halo radius={BLOOM_ART_SIZE / 2} color={color} opacity={0.26} />}
       {getBloomKind(props.index) !== 'ring' && <Contour sparks={outerSparks} color={color} />}
       <Path d={outerSparks.map(getRayPath).join('') + getTipsPath(middleSparks)} fill={color} />
-      <Path d={getTipsPath([...outerSparks, ...innerSparks])} fill={SPARK_COLOR} />
+      <Path d={getTipsPath([...outerSparks, ...innerSparks])} fill={PLAY_COLORS.spark} />
     </>
   );
 }
@@ -103,7 +102,7 @@ export function Embers(props) {
         fillOpacity={0.85}
       />
       <Path d={getTipsPath([...outerSparks, ...middleSparks])} fill={color} />
-      <Path d={getTipsPath(outerSparks, 0.6)} fill={SPARK_COLOR} />
+      <Path d={getTipsPath(outerSparks, 0.6)} fill={PLAY_COLORS.spark} />
     </>
   );
 }

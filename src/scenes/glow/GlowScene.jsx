@@ -1,3 +1,4 @@
+import { Sparkle } from '../../components/art/Sparkle';
 import { StarField } from '../../components/art/StarField';
 import { getParticleCount } from '../engine/motion.worklet';
 import { SceneBackground } from '../engine/SceneBackground';
@@ -19,7 +20,6 @@ import {
   LANTERN_COLOR,
   Light,
   LIGHT_RADIUS,
-  Sparkle,
 } from './art';
 import { MAX_LIGHT_SIZE } from './lights.worklet';
 import { FIREFLY_TRAIL_WIDTH, TRAIL_WIDTH } from './simulation.worklet';

@@ -1,5 +1,6 @@
 import { StillEyes } from '../../components/art/faceParts';
-import { Transform } from '../../components/art/primitives';
+import { Instances, Transform } from '../../components/art/primitives';
+import { Sparkle } from '../../components/art/Sparkle';
 import { TileCanvas } from '../engine/TileCanvas';
 import { scaleLayers, TrailLayers } from '../trails/TrailLayers';
 import {
@@ -11,7 +12,6 @@ import {
   getLightColors,
   getTrailLayers,
   Light,
-  Sparkle,
 } from './art';
 
 const SKY_COLORS = ['#0C0F30', '#241757'];
@@ -41,11 +41,7 @@ export function GlowTileArt({ highContrast }) {
   const layers = scaleLayers(getTrailLayers(highContrast), TRAIL_SCALE);
   return (
     <TileCanvas colors={SKY_COLORS} highContrast={highContrast}>
-      {SPARKLES.map((transform, index) => (
-        <Transform key={index} {...transform}>
-          <Sparkle />
-        </Transform>
-      ))}
+      <Instances transforms={SPARKLES}>{() => <Sparkle />}</Instances>
       {TRAILS.map(({ colorIndex, path }) => (
         <TrailLayers key={colorIndex} layers={layers} d={path} color={colors[colorIndex]} />
       ))}

@@ -1,7 +1,14 @@
 import { Circle, Ellipse } from 'react-native-svg';
 import { Cheeks } from '../../components/art/faceParts';
 import { Halo, RadialPaint } from '../../components/art/gradients';
-import { Mirrored, RoundedShape, Stroke, Transform } from '../../components/art/primitives';
+import {
+  Mirrored,
+  RadialInstances,
+  RoundedShape,
+  Stroke,
+  Transform,
+} from '../../components/art/primitives';
+import { Sparkle } from '../../components/art/Sparkle';
 import { HIGH_CONTRAST_PLAY_COLORS, PLAY_COLORS } from '../../constants/playColors';
 import { HIGH_CONTRAST_TRAIL_COLORS } from '../trails/colors';
 import { TRAIL_WIDTH } from './simulation.worklet';
@@ -13,7 +20,6 @@ export const FIREFLY_WINGS_ANCHOR = { x: 0, y: -20 };
 export const FIREFLY_EYES = { anchor: { x: 0, y: -38 }, x: 8, radius: 3.3 };
 
 const LIGHT_COLORS = ['#3DF5B8', '#FF6FBC', '#4FC3FF', '#FFAE3D', '#A984FF', '#FF7565'];
-const SPARKLE_PATH = 'M0 -10Q1.4 -1.4 10 0Q1.4 1.4 0 10Q-1.4 1.4 -10 0Q-1.4 -1.4 0 -10Z';
 
 // Nested translucent strokes stand in for a blur, which Android would compute in software.
 const TRAIL_LAYERS = [
@@ -60,20 +66,17 @@ export function Light({ color, highContrast }) {
   );
 }
 
-/** A four-pointed sparkle, 22 across. */
-export function Sparkle({ color = '#FFF6D6' }) {
-  return <RoundedShape d={SPARKLE_PATH} color={color} cornerRadius={0.8} />;
-}
-
 /** A ring of `count` sparkles, 132 across. */
 export function Burst({ count }) {
-  return Array.from({ length: count }, (_, index) => (
-    <Transform key={index} rotationDeg={(360 * index) / count}>
-      <Transform x={index % 2 ? 46 : 57} scale={index % 2 ? 0.4 : 0.7}>
-        <Sparkle />
-      </Transform>
-    </Transform>
-  ));
+  return (
+    <RadialInstances count={count}>
+      {index => (
+        <Transform x={index % 2 ? 46 : 57} scale={index % 2 ? 0.4 : 0.7}>
+          <Sparkle />
+        </Transform>
+      )}
+    </RadialInstances>
+  );
 }
 
 export function FireflyHalo() {

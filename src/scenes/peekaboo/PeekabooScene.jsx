@@ -11,7 +11,7 @@ import {
   CenterCloud,
   getParticleColor,
   Puff,
-  Rainbow,
+  StageRainbow,
   SideCloud,
   SKY_COLORS,
   SunDisc,
@@ -50,7 +50,7 @@ function StageSprite({ scale, highContrast }) {
         width={380}
         height={280}
         maxScale={0.8}
-        art={<Rainbow highContrast={highContrast} />}
+        art={<StageRainbow highContrast={highContrast} />}
       />
       {FRIEND_KINDS.map((kind, index) => (
         <FriendSprite key={kind} index={index} kind={kind} highContrast={highContrast} />

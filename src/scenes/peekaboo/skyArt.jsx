@@ -2,13 +2,13 @@ import { Circle } from 'react-native-svg';
 import { Cloud } from '../../components/art/Cloud';
 import { Face, FaceWithoutEyes } from '../../components/art/Face';
 import { LinearPaint } from '../../components/art/gradients';
-import { Stroke, Transform } from '../../components/art/primitives';
-import { HIGH_CONTRAST_PLAY_COLORS, PLAY_COLORS } from '../../constants/playColors';
+import { RadialInstances, Stroke, Transform } from '../../components/art/primitives';
+import { PLAY_COLORS } from '../../constants/playColors';
+import { getFillColor } from '../shared/paint';
+import { Rainbow } from '../shared/Rainbow';
 
 export const SKY_COLORS = ['#3F9FF0', '#74C0FA', '#B6C2FA', '#FFCBE0'];
 
-const { yellow, aqua, pink } = HIGH_CONTRAST_PLAY_COLORS;
-const HIGH_CONTRAST_COLORS = [pink, yellow, aqua];
 const RAINBOW_COLORS = ['#FF8F94', '#FFC16B', '#FFEB85', '#86E3BA'];
 const PARTICLE_COLORS = [PLAY_COLORS.lemon, '#FF9FCB', '#7FE3BD', '#B9A3FF', '#FFB685'];
 const SUN_RAY_COUNT = 12;
@@ -18,8 +18,7 @@ const CENTER_CLOUD_PATH =
   'M-112 72A42 42 0 0 1 -130 -8A48 48 0 0 1 -54 -46A68 68 0 0 1 54 -46A48 48 0 0 1 130 -8A42 42 0 0 1 112 72A56 56 0 0 1 42 84A66 66 0 0 1 -42 84A56 56 0 0 1 -112 72Z';
 
 export function getParticleColor(index, highContrast) {
-  const colors = highContrast ? HIGH_CONTRAST_COLORS : PARTICLE_COLORS;
-  return colors[index % colors.length];
+  return getFillColor(PARTICLE_COLORS, index, highContrast);
 }
 
 function ShadedCloud({ d, topColor, bottomColor, highContrast }) {
@@ -59,13 +58,18 @@ export function CenterCloud({ highContrast }) {
 }
 
 /** An arch, 380 wide and 280 high. */
-export function Rainbow({ highContrast }) {
-  const colors = highContrast ? HIGH_CONTRAST_COLORS : RAINBOW_COLORS;
-  return colors.map((color, index) => {
-    const radius = 178 - 13 * index;
-    const d = `M${-radius} 130V46a${radius} ${radius} 0 0 1 ${2 * radius} 0V130`;
-    return <Stroke key={color} d={d} width={highContrast ? 6 : 14} color={color} />;
-  });
+export function StageRainbow({ highContrast }) {
+  return (
+    <Transform y={46}>
+      <Rainbow
+        colors={RAINBOW_COLORS}
+        radius={178}
+        bandWidth={13}
+        legLength={84}
+        highContrast={highContrast}
+      />
+    </Transform>
+  );
 }
 
 /** The sun without its eyes and rays, 88 across. */
@@ -80,11 +84,11 @@ export function SunDisc() {
 
 /** A circle of rays, 136 across. */
 export function SunRays() {
-  return Array.from({ length: SUN_RAY_COUNT }, (_, index) => (
-    <Transform key={index} rotationDeg={(360 * index) / SUN_RAY_COUNT}>
-      <Stroke d={index % 2 ? 'M54 0H58' : 'M54 0H63'} width={7.5} color="#FFE987" />
-    </Transform>
-  ));
+  return (
+    <RadialInstances count={SUN_RAY_COUNT}>
+      {index => <Stroke d={index % 2 ? 'M54 0H58' : 'M54 0H63'} width={7.5} color="#FFE987" />}
+    </RadialInstances>
+  );
 }
 
 /** A small smiling cloud, 100 wide and 70 high. */

@@ -1,5 +1,5 @@
 import { OpenEyes, SmilingEyes, StillEyes } from '../../components/art/faceParts';
-import { Transform } from '../../components/art/primitives';
+import { Instances, Transform } from '../../components/art/primitives';
 import { TileCanvas } from '../engine/TileCanvas';
 import {
   BACKGROUND_COLORS,
@@ -58,11 +58,9 @@ export function PianoTileArt({ highContrast }) {
           <TileKey keyIndex={keyIndex} highContrast={highContrast} />
         </Transform>
       ))}
-      {NOTES.map((transform, index) => (
-        <Transform key={index} {...transform}>
-          <MusicNote shapeIndex={index} highContrast={highContrast} />
-        </Transform>
-      ))}
+      <Instances transforms={NOTES}>
+        {index => <MusicNote shapeIndex={index} highContrast={highContrast} />}
+      </Instances>
     </TileCanvas>
   );
 }

@@ -1,7 +1,13 @@
 import { Ellipse, Path } from 'react-native-svg';
 import { Flower } from '../../components/art/Flower';
 import { RadialPaint } from '../../components/art/gradients';
-import { Mirrored, RoundedShape, Stroke, Transform } from '../../components/art/primitives';
+import {
+  Mirrored,
+  RadialInstances,
+  RoundedShape,
+  Stroke,
+  Transform,
+} from '../../components/art/primitives';
 import { HIGH_CONTRAST_PLAY_COLORS, PLAY_COLORS } from '../../constants/playColors';
 
 export const WATER_COLORS = ['#2FB5B4', '#17859F', '#0E5684'];
@@ -93,13 +99,15 @@ export function Drop() {
 
 /** A circle of `count` drops that fly outward, 92 across. */
 export function Splash({ count }) {
-  return Array.from({ length: count }, (_, index) => (
-    <Transform key={index} rotationDeg={(360 * index) / count}>
-      <Transform y={index % 2 ? 28 : 35} scale={index % 2 ? 0.42 : 0.56}>
-        <Drop />
-      </Transform>
-    </Transform>
-  ));
+  return (
+    <RadialInstances count={count}>
+      {index => (
+        <Transform y={index % 2 ? 28 : 35} scale={index % 2 ? 0.42 : 0.56}>
+          <Drop />
+        </Transform>
+      )}
+    </RadialInstances>
+  );
 }
 
 /** Three stones below the origin, 130 wide and 36 high. */

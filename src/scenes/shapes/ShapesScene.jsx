@@ -6,12 +6,12 @@ import { SpritePool } from '../engine/Sprite';
 import { useSharedPoses } from '../engine/spriteContexts';
 import { SceneHills } from '../shared/Hills';
 import { getAreaScale } from '../shared/layout.worklet';
-import { HILL_COLORS, Rainbow, SKY_COLORS, SmallStar, StarRing } from './art';
+import { HILL_COLORS, HillRainbow, SKY_COLORS, SmallStar, StarRing } from './art';
 import { ButterflyParts } from './ButterflyParts';
 import { ShapeSprite } from './ShapeSprite';
 
 const RING_STAR_COUNT = 8;
-const LANDMARKS = [{ Art: Rainbow, relativeX: 0.2, scale: 0.95 }];
+const LANDMARKS = [{ Art: HillRainbow, relativeX: 0.2, scale: 0.95 }];
 
 export function ShapesScene({ width, height, highContrast, motion }) {
   const characterScale = getAreaScale({ width, height });

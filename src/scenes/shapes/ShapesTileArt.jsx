@@ -1,10 +1,10 @@
 import { Circle, Rect } from 'react-native-svg';
 import { Face } from '../../components/art/Face';
 import { Flower } from '../../components/art/Flower';
-import { Transform } from '../../components/art/primitives';
+import { Instances, Transform } from '../../components/art/primitives';
 import { TileCanvas } from '../engine/TileCanvas';
-import { getCharacterPaint } from '../shared/characterPaint';
 import { TileHills } from '../shared/Hills';
+import { getCharacterPaint } from '../shared/paint';
 import {
   ButterflyBody,
   ButterflyHead,
@@ -51,16 +51,10 @@ export function ShapesTileArt({ highContrast }) {
   return (
     <TileCanvas colors={SKY_COLORS} highContrast={highContrast}>
       <TileHills colors={HILL_COLORS} highContrast={highContrast} />
-      {STARS.map((transform, index) => (
-        <Transform key={index} {...transform}>
-          <SmallStar index={index} highContrast={highContrast} />
-        </Transform>
-      ))}
-      {FLOWERS.map((transform, index) => (
-        <Transform key={index} {...transform}>
-          <Flower color="#FFFFFF" />
-        </Transform>
-      ))}
+      <Instances transforms={STARS}>
+        {index => <SmallStar index={index} highContrast={highContrast} />}
+      </Instances>
+      <Instances transforms={FLOWERS}>{() => <Flower color="#FFFFFF" />}</Instances>
       <Transform x={-74} y={14} scale={0.56} rotationDeg={-9}>
         <Rect x={-43} y={-43} width={86} height={86} rx={14} {...getPaint(0)} />
         <Face />

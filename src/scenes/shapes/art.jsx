@@ -1,8 +1,9 @@
 import { Circle, Path, Rect } from 'react-native-svg';
-import { Mirrored, Stroke, Transform } from '../../components/art/primitives';
+import { Mirrored, RadialInstances, Stroke, Transform } from '../../components/art/primitives';
 import { Star } from '../../components/art/Star';
 import { HIGH_CONTRAST_PLAY_COLORS, PLAY_COLORS } from '../../constants/playColors';
-import { getCharacterPaint, getFillColor } from '../shared/characterPaint';
+import { getCharacterPaint, getFillColor } from '../shared/paint';
+import { Rainbow } from '../shared/Rainbow';
 import { CIRCLE_DIAMETER, HEAD_DIAMETER } from './butterflies.worklet';
 
 export const SKY_COLORS = ['#FFF0BE', '#FFE4C8', '#FFD6D4'];
@@ -19,8 +20,6 @@ const SHAPE_COLORS = [coral, sky, violet, mint, amber, pink, '#35C6D6', '#7C9BFA
 const FORE_WING_COLORS = [amber, violet, pink, sky, coral, violet, coral, mint];
 const STAR_COLORS = [amber, '#FFFFFF', pink];
 const RAINBOW_COLORS = ['#FFA79C', '#FFC777', '#FFEC9A', '#9FE3C5', '#A5D6FA'];
-const RAINBOW_RADIUS = 112;
-const RAINBOW_BAND_WIDTH = 11;
 const BODY_COLOR = '#4A3F86';
 
 export function getShapeColor(colorIndex, highContrast) {
@@ -92,19 +91,12 @@ export function ButterflyHead({ colorIndex, highContrast }) {
 }
 
 /** A rainbow that rises 86 above the origin, with its ends hidden 32 below it. */
-export function Rainbow({ highContrast }) {
-  const bandCount = highContrast ? 3 : RAINBOW_COLORS.length;
-  return Array.from({ length: bandCount }, (_, index) => {
-    const radius = RAINBOW_RADIUS - index * RAINBOW_BAND_WIDTH;
-    return (
-      <Stroke
-        key={index}
-        d={`M${-radius} 32A${radius} ${radius} 0 0 1 ${radius} 32`}
-        width={highContrast ? 5 : RAINBOW_BAND_WIDTH + 1}
-        color={getFillColor(RAINBOW_COLORS, index, highContrast)}
-      />
-    );
-  });
+export function HillRainbow({ highContrast }) {
+  return (
+    <Transform y={32}>
+      <Rainbow colors={RAINBOW_COLORS} radius={112} bandWidth={11} highContrast={highContrast} />
+    </Transform>
+  );
 }
 
 /** A star, 32 across. */
@@ -118,11 +110,13 @@ export function SmallStar({ index, highContrast }) {
 
 /** A ring of `count` stars, 116 across. */
 export function StarRing({ count, highContrast }) {
-  return Array.from({ length: count }, (_, index) => (
-    <Transform key={index} rotationDeg={(360 * index) / count}>
-      <Transform y={index % 2 ? -43 : -50} scale={index % 2 ? 0.32 : 0.48}>
-        <SmallStar index={index} highContrast={highContrast} />
-      </Transform>
-    </Transform>
-  ));
+  return (
+    <RadialInstances count={count}>
+      {index => (
+        <Transform y={index % 2 ? -43 : -50} scale={index % 2 ? 0.32 : 0.48}>
+          <SmallStar index={index} highContrast={highContrast} />
+        </Transform>
+      )}
+    </RadialInstances>
+  );
 }

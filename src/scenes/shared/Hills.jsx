@@ -1,6 +1,6 @@
 import { Ellipse } from 'react-native-svg';
 import { Transform } from '../../components/art/primitives';
-import { HIGH_CONTRAST_PLAY_COLORS } from '../../constants/playColors';
+import { getSceneryPaint } from './paint';
 import { StillArt } from './StillArt';
 
 const SCENE_HILL_HEIGHT = 112;
@@ -20,18 +20,6 @@ function getSkylineHeightRatio(relativeX) {
     return radiusY * Math.sqrt(Math.max(1 - offset ** 2, 0)) - centerY;
   });
   return Math.max(...heightRatios);
-}
-
-/** Returns the SVG paint props of scenery: a fill of `color`, or an outline in high contrast. */
-export function getSceneryPaint(color, highContrast) {
-  return highContrast
-    ? {
-        fill: '#000000',
-        stroke: HIGH_CONTRAST_PLAY_COLORS.aqua,
-        strokeWidth: 4,
-        strokeLinejoin: 'round',
-      }
-    : { fill: color };
 }
 
 /**

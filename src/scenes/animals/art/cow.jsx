@@ -1,7 +1,13 @@
 import { Circle, Ellipse, Path } from 'react-native-svg';
 import { OpenMouth } from '../../../components/art/faceParts';
 import { Flower } from '../../../components/art/Flower';
-import { Mirrored, RoundedShape, Stroke, Transform } from '../../../components/art/primitives';
+import {
+  Instances,
+  Mirrored,
+  RoundedShape,
+  Stroke,
+  Transform,
+} from '../../../components/art/primitives';
 import { PLAY_COLORS } from '../../../constants/playColors';
 import { Arm, Torso } from './body';
 
@@ -113,11 +119,7 @@ function FlowerTreat() {
 }
 
 function Daisies() {
-  return DAISIES.map((transform, index) => (
-    <Transform key={index} {...transform}>
-      <Flower color="#FFFFFF" />
-    </Transform>
-  ));
+  return <Instances transforms={DAISIES}>{() => <Flower color="#FFFFFF" />}</Instances>;
 }
 
 export const COW = {

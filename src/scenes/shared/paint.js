@@ -1,7 +1,7 @@
 import { HIGH_CONTRAST_PLAY_COLORS } from '../../constants/playColors';
 
 const { yellow, aqua, pink, white } = HIGH_CONTRAST_PLAY_COLORS;
-const HIGH_CONTRAST_FILLS = [yellow, aqua, pink];
+export const HIGH_CONTRAST_FILLS = [yellow, aqua, pink];
 
 /** Returns the colour at `index` of the repeating `colors`, or of the high contrast fills. */
 export function getFillColor(colors, index, highContrast) {
@@ -13,5 +13,12 @@ export function getFillColor(colors, index, highContrast) {
 export function getCharacterPaint(color, highContrast) {
   return highContrast
     ? { fill: color, stroke: white, strokeWidth: 4, strokeLinejoin: 'round' }
+    : { fill: color };
+}
+
+/** Returns the SVG paint props of scenery: a fill of `color`, or an outline in high contrast. */
+export function getSceneryPaint(color, highContrast) {
+  return highContrast
+    ? { fill: '#000000', stroke: aqua, strokeWidth: 4, strokeLinejoin: 'round' }
     : { fill: color };
 }
