@@ -44,9 +44,10 @@ function Moon({ scale, highContrast }) {
 }
 
 function NightWave({ width, scale, level, ...waveProps }) {
+  // Svg truncates a numeric size to whole points, which would leave a gap at the right edge.
   return (
     <View className="absolute bottom-0">
-      <Svg width={width} height={SEA_HEIGHT * scale}>
+      <Svg width={Math.ceil(width)} height={SEA_HEIGHT * scale}>
         <Transform x={width / 2} y={(SEA_HEIGHT - level) * scale} scale={scale}>
           <Wave width={width / scale + 3 * level} depth={level} {...waveProps} />
         </Transform>

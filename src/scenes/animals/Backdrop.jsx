@@ -39,14 +39,14 @@ export function Backdrop({ index, parts, sceneSize, highContrast }) {
   const layout = getQuadrantLayout(sceneSize);
   const { width, height, scale, groundY } = layout;
   const { x, y } = getQuadrantOrigin(sceneSize, index);
-  // Rounding outward leaves no hairline between neighbours.
+  // Rounding outward leaves no hairline between neighbours, or at the screen's edge.
   const position = { left: Math.floor(x * pointsPerUnit), top: Math.floor(y * pointsPerUnit) };
 
   return (
     <View className="absolute" style={position}>
       <Svg
-        width={Math.ceil(width * pointsPerUnit)}
-        height={Math.ceil(height * pointsPerUnit)}
+        width={Math.ceil((x + width) * pointsPerUnit) - position.left}
+        height={Math.ceil((y + height) * pointsPerUnit) - position.top}
         viewBox={`0 0 ${width} ${height}`}
         preserveAspectRatio="none"
       >

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
+import { ArtCanvas } from './ArtCanvas';
+import { getFrameStyle } from './frameStyle';
 import { CoordinatesContext, useCoordinates, useSharedPoses } from './spriteContexts';
 
 const ORIGIN = { x: 0, y: 0 };
@@ -44,31 +45,25 @@ export function Sprite({
 }) {
   const parent = useCoordinates();
   const poseStyle = usePoseStyle(useSharedPoses(name)[index], parent.pointsPerUnit, maxScale);
+  const frame = getFrameStyle(parent, {
+    ...anchor,
+    width: width * maxScale,
+    height: height * maxScale,
+  });
   const pointsPerUnit = parent.pointsPerUnit * maxScale;
-  const originX = (width * pointsPerUnit) / 2;
-  const originY = (height * pointsPerUnit) / 2;
+  const originX = frame.width / 2;
+  const originY = frame.height / 2;
   const coordinates = useMemo(
     () => ({ originX, originY, pointsPerUnit }),
     [originX, originY, pointsPerUnit],
   );
-  const frame = {
-    position: 'absolute',
-    left: parent.originX + anchor.x * parent.pointsPerUnit - originX,
-    top: parent.originY + anchor.y * parent.pointsPerUnit - originY,
-    width: 2 * originX,
-    height: 2 * originY,
-  };
 
   return (
     <Animated.View testID="sprite" style={[frame, poseStyle]}>
       {art && (
-        <Svg
-          width={frame.width}
-          height={frame.height}
-          viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
-        >
+        <ArtCanvas width={width} height={height}>
           {art}
-        </Svg>
+        </ArtCanvas>
       )}
       <CoordinatesContext value={coordinates}>{children}</CoordinatesContext>
     </Animated.View>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { getFrameStyle } from '../engine/frameStyle';
 import { Sprite } from '../engine/Sprite';
 import { useCoordinates } from '../engine/spriteContexts';
 import { ExpressiveEyes } from '../shared/ExpressiveEyes';
@@ -13,7 +14,7 @@ import {
   SingingMouth,
   Smile,
 } from './art';
-import { getKeyboardLayout, getKeyPosition, CAP_ELEVATION } from './layout.worklet';
+import { CAP_ELEVATION, getKeyboardLayout, getKeyPosition } from './layout.worklet';
 
 // A bordered view, because an Svg of this size would hold a large bitmap on Android.
 function SoundRing({ index, color }) {
@@ -44,23 +45,20 @@ function KeyFace({ keyIndex, scale, highContrast }) {
 
 /** A still base, and a cap that sinks onto it with its face and its `ringCount` sound rings. */
 export function PianoKey({ keyIndex, sceneSize, ringCount, highContrast }) {
-  const { pointsPerUnit } = useCoordinates();
+  const coordinates = useCoordinates();
   const { capWidth, capHeight, faceScale } = getKeyboardLayout(sceneSize);
   const { x, y } = getKeyPosition(sceneSize, keyIndex);
   const capSize = { width: capWidth, height: capHeight };
-  const borderRadius = getCornerRadius(capSize) * pointsPerUnit;
+  const borderRadius = getCornerRadius(capSize) * coordinates.pointsPerUnit;
   const baseStyle = {
-    left: (x - capWidth / 2) * pointsPerUnit,
-    top: (y - capHeight / 2 + CAP_ELEVATION) * pointsPerUnit,
-    width: capWidth * pointsPerUnit,
-    height: capHeight * pointsPerUnit,
+    ...getFrameStyle(coordinates, { x, y: y + CAP_ELEVATION, ...capSize }),
     borderRadius,
     backgroundColor: getBaseColor(keyIndex, highContrast),
   };
 
   return (
     <>
-      <View className="absolute" style={baseStyle} />
+      <View style={baseStyle} />
       <Sprite
         name="keys"
         index={keyIndex}

@@ -1,22 +1,16 @@
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
+import { ArtCanvas } from '../engine/ArtCanvas';
+import { getFrameStyle } from '../engine/frameStyle';
 import { useCoordinates } from '../engine/spriteContexts';
 
 /** SVG content that has no pose: `width` by `height` units, centred on the parent's `x` and `y`. */
 export function StillArt({ x = 0, y = 0, width, height, children }) {
-  const { originX, originY, pointsPerUnit } = useCoordinates();
-  const frame = {
-    position: 'absolute',
-    left: originX + (x - width / 2) * pointsPerUnit,
-    top: originY + (y - height / 2) * pointsPerUnit,
-    width: width * pointsPerUnit,
-    height: height * pointsPerUnit,
-  };
+  const frame = getFrameStyle(useCoordinates(), { x, y, width, height });
   return (
     <View style={frame}>
-      <Svg width="100%" height="100%" viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
+      <ArtCanvas width={width} height={height}>
         {children}
-      </Svg>
+      </ArtCanvas>
     </View>
   );
 }
