@@ -1,4 +1,5 @@
 import { Bubble } from '../../components/art/Bubble';
+import { Transform } from '../../components/art/primitives';
 import {
   WHALE_ANCHORS,
   WhaleBody,
@@ -17,15 +18,29 @@ import { TOY_KINDS } from './toys.worklet';
 
 const SKY_COLORS = ['#2A55BE', '#3577D4', '#4AA0E4', '#86D3F3'];
 const WAVE_OVERHANG = 110;
-const WAVE_DEPTH = 64;
+const WAVE_DEPTH = 56;
+const WAVE_CREST_HEIGHT = 14;
+/** A wave's pose is at its surface, and the centre of its canvas is below that. */
+const WAVE_ANCHOR = { x: 0, y: (WAVE_DEPTH - WAVE_CREST_HEIGHT) / 2 };
 const DROPLET_COUNT = 10;
 
 function WaveSprite({ index, sceneWidth, highContrast }) {
   const width = sceneWidth + WAVE_OVERHANG;
   const art = (
-    <SeaWave layerIndex={index} width={width} depth={WAVE_DEPTH} highContrast={highContrast} />
+    <Transform y={-WAVE_ANCHOR.y}>
+      <SeaWave layerIndex={index} width={width} depth={WAVE_DEPTH} highContrast={highContrast} />
+    </Transform>
   );
-  return <Sprite name="waves" index={index} width={width} height={2 * WAVE_DEPTH} art={art} />;
+  return (
+    <Sprite
+      name="waves"
+      index={index}
+      anchor={WAVE_ANCHOR}
+      width={width}
+      height={WAVE_CREST_HEIGHT + WAVE_DEPTH}
+      art={art}
+    />
+  );
 }
 
 function WhaleSprite({ highContrast }) {
