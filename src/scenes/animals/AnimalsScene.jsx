@@ -10,6 +10,7 @@ import { DOG } from './art/dog';
 import { DUCK } from './art/duck';
 import { Backdrop } from './Backdrop';
 import { getQuadrantLayout } from './layout.worklet';
+import { CLOUDS } from './simulation.worklet';
 import { SPECIES } from './species.worklet';
 
 /** In the order of `SPECIES`. */
@@ -43,7 +44,7 @@ export function AnimalsScene({ width, height, highContrast }) {
           highContrast={highContrast}
         />
       ))}
-      {highContrast ? <Dividers /> : <DriftingClouds />}
+      {highContrast ? <Dividers /> : <DriftingClouds layouts={CLOUDS} />}
       <SpritePool
         name="shadows"
         width={136}

@@ -10,7 +10,7 @@ import { getQuadrantIndex, isNearBorder } from './layout.worklet';
 import { SPECIES } from './species.worklet';
 
 const TREAT_POOL_SIZE = 6;
-const CLOUDS = [
+export const CLOUDS = [
   { relativeX: 0.12, relativeY: 0.075, scale: 0.4, opacity: 0.6, speed: 3 },
   { relativeX: 0.8, relativeY: 0.09, scale: 0.32, opacity: 0.45, speed: 3 },
   { relativeX: 0.32, relativeY: 0.56, scale: 0.3, opacity: 0.55, speed: 4 },

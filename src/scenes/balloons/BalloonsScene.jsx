@@ -13,6 +13,7 @@ import {
   SKY_COLORS,
   Tree,
 } from './art';
+import { CLOUDS } from './simulation.worklet';
 import { STRING_LENGTH } from './strings.worklet';
 
 const TREES = [
@@ -25,7 +26,7 @@ export function BalloonsScene({ width, height, highContrast }) {
   return (
     <>
       <SceneBackground colors={SKY_COLORS} highContrast={highContrast} />
-      <DriftingClouds highContrast={highContrast} />
+      <DriftingClouds layouts={CLOUDS} highContrast={highContrast} />
       <SceneHills
         width={width}
         height={height}

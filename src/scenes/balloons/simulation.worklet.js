@@ -30,7 +30,7 @@ const INITIAL_BALLOONS = [
   { relativeX: 0.27, relativeY: 0.7, size: 1.15 },
   { relativeX: 0.76, relativeY: 0.22, size: 1.05 },
 ];
-const CLOUDS = [
+export const CLOUDS = [
   { relativeX: 0.78, relativeY: 0.1, scale: 0.72, opacity: 0.9, speed: 4 },
   { relativeX: 0.08, relativeY: 0.5, scale: 0.68, opacity: 0.85, speed: 6 },
   { relativeX: 0.6, relativeY: 0.74, scale: 0.42, opacity: 0.8, speed: 2.5 },

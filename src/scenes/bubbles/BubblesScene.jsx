@@ -13,7 +13,7 @@ import { Sprite, SpritePool } from '../engine/Sprite';
 import { DriftingClouds } from '../shared/DriftingClouds';
 import { Droplets, Ring, SeaWave, Splash, Toy, WhaleMouth } from './art';
 import { BUBBLE_ART_RADIUS, MAX_BUBBLE_RADIUS, MAX_SMALL_BUBBLE_RADIUS } from './bubbles.worklet';
-import { WAVES } from './scenery.worklet';
+import { CLOUDS, WAVES } from './scenery.worklet';
 import { TOY_KINDS } from './toys.worklet';
 
 const SKY_COLORS = ['#2A55BE', '#3577D4', '#4AA0E4', '#86D3F3'];
@@ -101,7 +101,7 @@ export function BubblesScene({ width, highContrast, motion }) {
   return (
     <>
       <SceneBackground colors={SKY_COLORS} highContrast={highContrast} />
-      <DriftingClouds highContrast={highContrast} />
+      <DriftingClouds layouts={CLOUDS} highContrast={highContrast} />
       {backWave}
       <WhaleSprite highContrast={highContrast} />
       {middleWave}

@@ -7,13 +7,14 @@ import { Sprite, SpritePool } from '../engine/Sprite';
 import { DriftingClouds } from '../shared/DriftingClouds';
 import { EyesSprite } from '../shared/EyesSprite';
 import { FriendSprite } from './FriendSprite';
+import { CLOUDS } from './simulation.worklet';
 import {
   CenterCloud,
   getParticleColor,
   Puff,
-  StageRainbow,
   SideCloud,
   SKY_COLORS,
+  StageRainbow,
   SunDisc,
   SunRays,
 } from './skyArt';
@@ -75,7 +76,7 @@ export function PeekabooScene({ width, height, highContrast }) {
   return (
     <>
       <SceneBackground colors={SKY_COLORS} highContrast={highContrast} />
-      <DriftingClouds highContrast={highContrast} />
+      <DriftingClouds layouts={CLOUDS} highContrast={highContrast} />
       <SunSprite highContrast={highContrast} />
       <StageSprite scale={getStageScale({ width, height })} highContrast={highContrast} />
       <SpritePool

@@ -10,7 +10,7 @@ import { createSun, stepSun } from './sun.worklet';
 import { handleTouchDown, handleTouchMove, PUFF_COLOR_COUNT } from './touches.worklet';
 import { createTurn, FRIEND_KINDS, stepTurn } from './turns.worklet';
 
-const CLOUDS = [
+export const CLOUDS = [
   { relativeX: 0.16, relativeY: 0.17, scale: 0.6, opacity: 0.8, speed: 5 },
   { relativeX: 0.72, relativeY: 0.925, scale: 0.68, opacity: 0.6, speed: 7 },
   { relativeX: 0.14, relativeY: 0.87, scale: 0.42, opacity: 0.5, speed: 4 },

@@ -1,20 +1,14 @@
 'worklet';
 
 import { createSprite } from '../engine/sprites.worklet';
+import { getScenePoint } from './layout.worklet';
 
 const CLOUD_HALF_WIDTH = 95;
 
-/** Returns the pool `clouds`. In `layouts`, positions are fractions of the scene's size. */
-export function createClouds({ width, height }, layouts) {
-  return layouts.map(({ relativeX, relativeY, scale, opacity, speed }) =>
-    createSprite({
-      x: relativeX * width,
-      y: relativeY * height,
-      scaleX: scale,
-      scaleY: scale,
-      opacity,
-      speed,
-    }),
+/** Returns the pool `clouds`. A layout is `{ relativeX, relativeY, scale, opacity, speed }`. */
+export function createClouds(state, layouts) {
+  return layouts.map(({ scale, speed, ...layout }) =>
+    createSprite({ ...getScenePoint(state, layout), scaleX: scale, scaleY: scale, speed }),
   );
 }
 
