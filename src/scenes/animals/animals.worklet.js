@@ -24,7 +24,7 @@ const EAR_SPRING = { frequencyHz: 2.9, dampingRatio: 0.33 };
 const EAR_FLICK_VELOCITY = 20;
 const ARM_SPRING = { frequencyHz: 2.1, dampingRatio: 0.67 };
 /** The least time in which a mouth opens or closes, so that a restarted call doesn't snap it. */
-const MOUTH_TRAVEL_S = 0.05;
+const MOUTH_TRANSITION_S = 0.05;
 
 export function createAnimals(state) {
   const { width, scale, groundY } = getQuadrantLayout(state);
@@ -84,7 +84,7 @@ export function startNextWave(state) {
 function stepMouth(state, animal, deltaS) {
   const call = CALLS[SPECIES[animal.index].callName];
   const opening = getMouthOpening(call, state.unscaledTimeS - animal.callStartS);
-  const maxChange = deltaS / state.motion.speedScale / MOUTH_TRAVEL_S;
+  const maxChange = deltaS / state.motion.speedScale / MOUTH_TRANSITION_S;
   animal.mouthOpening = moveValueToward(animal.mouthOpening, opening, maxChange);
 }
 

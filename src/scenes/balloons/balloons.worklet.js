@@ -23,7 +23,7 @@ export const MIN_BALLOON_SIZE = 1;
 export const MAX_BALLOON_SIZE = 1.8;
 
 const MAX_INTACT_COUNT = 10;
-const EXTRA_REACH = 16;
+const HIT_SLOP = 16;
 const POP_DURATION_S = 0.14;
 const DEFLATE_DURATION_S = 0.45;
 const DEFLATE_SPEED = 620;
@@ -61,13 +61,11 @@ export function spawnBalloon(state, fields) {
   return balloon;
 }
 
-/** Returns the topmost balloon within reach of `point`, or undefined. */
+/** Returns the topmost balloon within HIT_SLOP of `point`, or undefined. */
 export function findBalloonAt(state, point) {
   return getIntactBalloons(state)
     .reverse()
-    .find(
-      balloon => getDistance(balloon, point) <= BALLOON_ART_RADIUS * balloon.size + EXTRA_REACH,
-    );
+    .find(balloon => getDistance(balloon, point) <= BALLOON_ART_RADIUS * balloon.size + HIT_SLOP);
 }
 
 function followPointer(state, balloon, deltaS) {

@@ -19,7 +19,7 @@ const MAX_THROW_SPEED = 420;
 const SQUEEZE_SPEED = 2.5;
 // The fingers of one hand don't pop each other's new balloons, and fast taps on one point can't
 // make a balloon appear and vanish more than three times a second.
-const POP_IMMUNITY_S = 0.34;
+const MIN_POP_AGE_S = 0.34;
 
 function getPopSoundName({ size }) {
   const sizeRatio = (size - MIN_BALLOON_SIZE) / (MAX_BALLOON_SIZE - MIN_BALLOON_SIZE);
@@ -27,7 +27,7 @@ function getPopSoundName({ size }) {
 }
 
 function canPopBalloon(state, balloon) {
-  return balloon.ageS / state.motion.speedScale > POP_IMMUNITY_S;
+  return balloon.ageS / state.motion.speedScale > MIN_POP_AGE_S;
 }
 
 function popBalloon(state, balloon, pointer) {

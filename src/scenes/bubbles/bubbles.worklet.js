@@ -15,8 +15,8 @@ export const BUBBLE_ART_RADIUS = 50;
 export const MAX_BUBBLE_RADIUS = 95;
 export const MAX_SMALL_BUBBLE_RADIUS = 26;
 
-const EXTRA_REACH = 16;
-const POP_IMMUNITY_S = 0.08;
+const HIT_SLOP = 16;
+const MIN_POP_AGE_S = 0.08;
 const SMALL_LIFETIME_S = 6;
 const LARGE_LIFETIME_S = 600;
 const DEFLATE_DURATION_S = 0.25;
@@ -60,16 +60,16 @@ export function findLargeBubbleById(state, id) {
   return state.sprites.largeBubbles.find(bubble => bubble.isActive && bubble.id === id);
 }
 
-// The immunity keeps the fingers of one hand from popping each other's new bubbles.
+// MIN_POP_AGE_S keeps the fingers of one hand from popping each other's new bubbles.
 function canPopBubble(bubble, point) {
   return (
     bubble.isActive &&
-    bubble.ageS > POP_IMMUNITY_S &&
-    getDistance(bubble, point) <= bubble.radius + EXTRA_REACH
+    bubble.ageS > MIN_POP_AGE_S &&
+    getDistance(bubble, point) <= bubble.radius + HIT_SLOP
   );
 }
 
-/** Returns the topmost bubble within reach of `point`, or undefined. */
+/** Returns the topmost bubble within HIT_SLOP of `point`, or undefined. */
 export function findBubbleAt(state, point) {
   const bubblesInDrawOrder = state.sprites.smallBubbles.concat(state.sprites.largeBubbles);
   return bubblesInDrawOrder.reverse().find(bubble => canPopBubble(bubble, point));

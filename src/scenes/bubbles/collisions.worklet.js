@@ -5,7 +5,7 @@ const STIFFNESS = 9;
 const MAX_OVERLAP = 24;
 const WOBBLE_INTERVAL_S = 1.6;
 
-function wobbleOnContact(state, bubble) {
+function startContactWobble(state, bubble) {
   if (state.timeS - bubble.wobbleStartS > WOBBLE_INTERVAL_S) {
     bubble.wobbleStartS = state.timeS;
   }
@@ -22,7 +22,7 @@ function repelFromEdges(state, bubble, deltaS) {
   bubble.velocityX +=
     direction * Math.min(Math.abs(inwardOverlap), MAX_OVERLAP) * STIFFNESS * deltaS;
   bubble.driftX = direction * Math.abs(bubble.driftX);
-  wobbleOnContact(state, bubble);
+  startContactWobble(state, bubble);
 }
 
 function repelPair(state, first, second, deltaS) {
@@ -40,7 +40,7 @@ function repelPair(state, first, second, deltaS) {
   first.velocityY -= deltaY * impulse * second.radius;
   second.velocityX += deltaX * impulse * first.radius;
   second.velocityY += deltaY * impulse * first.radius;
-  wobbleOnContact(state, first.radius < second.radius ? first : second);
+  startContactWobble(state, first.radius < second.radius ? first : second);
 }
 
 /** Pushes overlapping bubbles apart, and away from the side edges. */

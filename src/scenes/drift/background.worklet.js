@@ -10,7 +10,7 @@ export const PALETTES = [
   ['#088398', '#2C7CD2', '#8266E3', '#CB84EE'],
 ];
 
-const CROSS_FADE_S = 15;
+const CROSS_FADE_DURATION_S = 15;
 const OPACITY_LEVEL_COUNT = 255;
 const WASHES = [
   { relativeX: 0.1, relativeY: 0.3, phase: 0, speed: 0.11 },
@@ -28,7 +28,7 @@ export function createWashes() {
 /** Shows two neighbouring gradients: the back one opaque, and the front one fading in or out. */
 export function stepGradients(state) {
   const { gradients } = state.sprites;
-  const position = (state.timeS / CROSS_FADE_S) % gradients.length;
+  const position = (state.timeS / CROSS_FADE_DURATION_S) % gradients.length;
   const currentIndex = Math.floor(position);
   const nextIndex = (currentIndex + 1) % gradients.length;
   // A smaller change would cost a native update and alter no pixel.

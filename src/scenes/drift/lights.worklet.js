@@ -3,7 +3,7 @@
 import { approachTarget, easeInOut, getSpringProgress } from '../engine/math.worklet';
 import { setScale, spawnSprite } from '../engine/sprites.worklet';
 
-const FADE_S = 1.5;
+const FADE_DURATION_S = 1.5;
 
 /** Spawns the light that stays under `pointer`. Its `strength`, from 0 to 1, attracts orbs. */
 export function spawnLight(state, pointer) {
@@ -25,7 +25,7 @@ export function releaseLight(state, pointer) {
 
 export function stepLight(_state, light, deltaS) {
   if (!light.isHeld) {
-    light.fade += deltaS / FADE_S;
+    light.fade += deltaS / FADE_DURATION_S;
   }
   light.strength = 1 - easeInOut(light.fade);
   light.x = approachTarget(light.x, light.targetX, 22, deltaS);

@@ -12,7 +12,7 @@ export function createMoon({ width }) {
 }
 
 /** Makes the moon look at `point`, laugh and wobble. */
-export function exciteMoon(state, point) {
+export function startMoonReaction(state, point) {
   const [moon] = state.sprites.moon;
   startReaction(state, moon, point);
   moon.squash.velocity = SQUASH_SPEED;

@@ -8,7 +8,7 @@ import { spawnSpark } from './sparks.worklet';
 
 const FLIGHT_DURATION_S = 2.6;
 const LAUNCH_HEIGHT = 30;
-const TOUCH_REACH = 48;
+const TOUCH_RADIUS = 48;
 
 /** Launches a rocket from behind the hills, toward the left and the right half in turn. */
 export function launchRocket(state) {
@@ -29,7 +29,7 @@ function burstRocket(state, rocket) {
 
 export function burstRocketsNear(state, point) {
   for (const rocket of state.sprites.rockets) {
-    if (rocket.isActive && getDistance(rocket, point) <= TOUCH_REACH) {
+    if (rocket.isActive && getDistance(rocket, point) <= TOUCH_RADIUS) {
       burstRocket(state, rocket);
     }
   }

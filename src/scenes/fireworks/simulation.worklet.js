@@ -12,7 +12,7 @@ import { stepGlitter, stepSpark } from './sparks.worklet';
 import { emitPointerGlitter, handleTouchDown, handleTouchMove } from './touches.worklet';
 
 const BLOOM_POOL_SIZE = 15;
-const CROWDED_BLOOM_COUNT = 4;
+const AMBIENT_BLOOM_LIMIT = 4;
 const INITIAL_ROCKET_AGE_S = 0.7;
 const INITIAL_BLOOMS = [
   { relativeX: 0.36, relativeY: 0.29, size: 1.5, ageS: 0.3 },
@@ -44,7 +44,7 @@ function populateState(state) {
 }
 
 function spawnAmbient(state) {
-  if (state.sprites.blooms.filter(bloom => bloom.isActive).length < CROWDED_BLOOM_COUNT) {
+  if (state.sprites.blooms.filter(bloom => bloom.isActive).length < AMBIENT_BLOOM_LIMIT) {
     launchRocket(state);
   }
 }

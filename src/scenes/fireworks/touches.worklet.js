@@ -3,17 +3,17 @@
 import { requestSound } from '../engine/soundRequests.worklet';
 import { spawnAlongDrag, startDrag } from '../shared/drags.worklet';
 import { getBloomKind, spawnBloom } from './blooms.worklet';
-import { exciteMoon } from './moon.worklet';
+import { startMoonReaction } from './moon.worklet';
 import { burstRocketsNear } from './rockets.worklet';
 import { spawnGlitter, spawnSpark } from './sparks.worklet';
 
 const DRAG_BLOOM_SPACING = 190;
 const GLITTER_INTERVAL_S = 0.04;
 
-function igniteFirework(state, point) {
+function spawnFirework(state, point) {
   const bloom = spawnBloom(state, { x: point.x, startY: point.y });
   spawnSpark(state, point);
-  exciteMoon(state, point);
+  startMoonReaction(state, point);
   requestSound(state, getBloomKind(bloom.index));
 }
 
@@ -21,11 +21,11 @@ export function handleTouchDown(state, pointer) {
   pointer.lastGlitterS = state.timeS;
   startDrag(pointer);
   burstRocketsNear(state, pointer);
-  igniteFirework(state, pointer);
+  spawnFirework(state, pointer);
 }
 
 export function handleTouchMove(state, pointer) {
-  spawnAlongDrag(state, pointer, DRAG_BLOOM_SPACING, igniteFirework);
+  spawnAlongDrag(state, pointer, DRAG_BLOOM_SPACING, spawnFirework);
 }
 
 /** Emits glitter from each finger that is down. The fingers share one emission rate. */

@@ -9,7 +9,7 @@ import {
   requestDragSound,
   stepBrush,
 } from '../trails/brushes.worklet';
-import { shedSparkle, spawnBurst } from './sparkles.worklet';
+import { spawnSparkle, spawnBurst } from './sparkles.worklet';
 
 /** By colour index. */
 export const SHIMMER_NOTES = ['C5', 'E5', 'G5', 'D5', 'A5', 'A4'];
@@ -33,7 +33,7 @@ export function spawnLight(state, pointer) {
 export function stepLight(state, light, deltaS) {
   stepBrush(state, light, deltaS);
   if (hasCrossedSpacing(light, SPARKLE_SPACING / state.motion.particleScale)) {
-    shedSparkle(state, light);
+    spawnSparkle(state, light);
   }
   if (hasCrossedSpacing(light, TWINKLE_SPACING)) {
     requestDragSound(state, `twinkle${getItemAtRatio(TWINKLE_NOTES, light.y / state.height)}`);

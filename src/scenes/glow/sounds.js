@@ -8,17 +8,17 @@ import { SHIMMER_NOTES, TWINKLE_NOTES } from './lights.worklet';
 const TREMOLO_HZ = 11;
 
 /** Returns a `getGain` that swells to `peak` at `peakTimeS`, and then dies away. */
-function createBloom(peakTimeS, peak = 1) {
+function createPulseEnvelope(peakTimeS, peak = 1) {
   return timeS => peak * (timeS / peakTimeS) * Math.exp(1 - timeS / peakTimeS);
 }
 
 // A note under its octave, which has a tremolo.
 function synthesizeShimmer(sampleRate, frequencyHz) {
-  const getOctaveGain = createBloom(0.11, 0.22);
+  const getOctaveGain = createPulseEnvelope(0.11, 0.22);
   return synthesizeSound(sampleRate, {
     durationS: 0.6,
     tones: [
-      { getFrequencyHz: () => frequencyHz, getGain: createBloom(0.08) },
+      { getFrequencyHz: () => frequencyHz, getGain: createPulseEnvelope(0.08) },
       {
         getFrequencyHz: () => 2 * frequencyHz,
         getGain: timeS =>
@@ -34,7 +34,7 @@ function synthesizeTwinkle(sampleRate, frequencyHz) {
     tones: [
       {
         getFrequencyHz: timeS => frequencyHz * (1 + 0.004 * Math.sin(55 * timeS)),
-        getGain: createBloom(0.045),
+        getGain: createPulseEnvelope(0.045),
       },
     ],
   });

@@ -7,8 +7,8 @@ import { hasInactiveSprite, setScale, spawnSprite } from '../engine/sprites.work
 const SPARKLE_DURATION_S = 1.1;
 const BURST_DURATION_S = 0.7;
 
-/** Sheds a sparkle that drifts away from `point`. A full pool lets its sparkles finish instead. */
-export function shedSparkle(state, { x, y }) {
+/** Spawns a sparkle that drifts away from `point`. A full pool lets its sparkles finish instead. */
+export function spawnSparkle(state, { x, y }) {
   if (hasInactiveSprite(state.sprites.sparkles)) {
     const angle = getRandom(state, 0, FULL_TURN);
     spawnSprite(state.sprites.sparkles, {

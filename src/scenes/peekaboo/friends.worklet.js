@@ -4,7 +4,7 @@ import { clamp, lerp } from '../engine/math.worklet';
 import { setSquashedScale } from '../engine/sprites.worklet';
 import { stepExpressiveEyes } from '../shared/expressiveEyes.worklet';
 import { createSpring, stepSpring } from '../shared/springs.worklet';
-import { BOUNCE_S, isLaughing } from './turns.worklet';
+import { BOUNCE_DURATION_S, isLaughing } from './turns.worklet';
 
 export const FRIEND_SCALE = 1.35;
 
@@ -13,8 +13,8 @@ const HIDDEN_Y = 44;
 /** Small enough for the bunny's ears to fit behind the centre cloud. */
 const HIDDEN_SCALE = 0.38;
 const PEEK = { startS: 0.4, endS: 2.1, rise: 0.59 };
-const COVER_EYES_S = 0.55;
-const CHEER_S = 0.6;
+const COVER_EYES_DURATION_S = 0.55;
+const CHEER_DURATION_S = 0.6;
 const BOUNCE_HEIGHT = 34;
 /** In radians, outward from straight up. */
 const ARM_ANGLES = { covering: -0.24, waving: 0.88, cheering: 0.76, resting: 2.72 };
@@ -32,7 +32,7 @@ export function createRig() {
 
 /** Returns whether the clouds are apart, with the friend between them. */
 export function isRevealed({ phase, phaseAgeS }) {
-  return phase === 'hiding' ? phaseAgeS < COVER_EYES_S : phase !== 'hidden';
+  return phase === 'hiding' ? phaseAgeS < COVER_EYES_DURATION_S : phase !== 'hidden';
 }
 
 function isPeeking({ phase, phaseAgeS }) {
@@ -48,7 +48,7 @@ function getTargetRise(turn) {
 
 /** Returns the height of the current bounce, from 0 to 1. */
 function getBounceLift(turn) {
-  const progress = Math.min(turn.bounceAgeS / BOUNCE_S, 1);
+  const progress = Math.min(turn.bounceAgeS / BOUNCE_DURATION_S, 1);
   return 4 * progress * (1 - progress);
 }
 
@@ -56,7 +56,7 @@ function poseBody({ turn, rig, sprites, timeS }, deltaS) {
   const friend = sprites.friends[turn.friendIndex];
   const rise = stepSpring(rig.rise, getTargetRise(turn), deltaS);
   const lift = getBounceLift(turn);
-  const isLanding = Math.abs(turn.bounceAgeS - BOUNCE_S) < 0.1;
+  const isLanding = Math.abs(turn.bounceAgeS - BOUNCE_DURATION_S) < 0.1;
   const squash = stepSpring(rig.squash, isLanding ? 0.07 : -0.06 * lift, deltaS);
   friend.y = lerp(HIDDEN_Y, SHOWING_Y, rise) - BOUNCE_HEIGHT * lift + 2.5 * Math.sin(1.6 * timeS);
   setSquashedScale(friend, lerp(HIDDEN_SCALE, FRIEND_SCALE, rise), squash);
@@ -84,7 +84,7 @@ function getTargetArmAngle(turn, showingAngle) {
   if (turn.phase !== 'showing') {
     return ARM_ANGLES.covering;
   }
-  const isCheering = isLaughing(turn) || turn.phaseAgeS < CHEER_S;
+  const isCheering = isLaughing(turn) || turn.phaseAgeS < CHEER_DURATION_S;
   return isCheering ? ARM_ANGLES.cheering : showingAngle;
 }
 

@@ -6,7 +6,7 @@ import { createSprite, setScale, setSquashedScale } from '../engine/sprites.work
 import { createSpring, stepSpring } from '../shared/springs.worklet';
 
 const TOUCH_RADIUS = 72;
-const SPIN_S = 0.8;
+const SPIN_DURATION_S = 0.8;
 
 export function createSun({ width, height }) {
   return createSprite({
@@ -22,7 +22,7 @@ export function isOnSun(state, point) {
 }
 
 export function touchSun(state) {
-  state.sprites.sun[0].spinEndS = state.timeS + SPIN_S;
+  state.sprites.sun[0].spinEndS = state.timeS + SPIN_DURATION_S;
   requestSound(state, 'sun');
 }
 

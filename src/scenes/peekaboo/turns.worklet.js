@@ -4,29 +4,29 @@ import { requestSound } from '../engine/soundRequests.worklet';
 
 /** In the order of their turns. A turn's phases are hidden, rising, showing and hiding. */
 export const FRIEND_KINDS = ['bear', 'bunny', 'panda'];
-export const BOUNCE_S = 0.5;
+export const BOUNCE_DURATION_S = 0.5;
 
-const HIDDEN_S = 2.9;
-const RISING_S = 1.3;
-const TOUCHED_RISING_S = 0.5;
-const MIN_SHOWING_S = 4.5;
-const MAX_SHOWING_S = 9;
-const HIDING_S = 1.3;
-const LAUGH_S = 0.9;
+const HIDDEN_DURATION_S = 2.9;
+const RISING_DURATION_S = 1.3;
+const TOUCHED_RISING_DURATION_S = 0.5;
+const MIN_SHOWING_DURATION_S = 4.5;
+const MAX_SHOWING_DURATION_S = 9;
+const HIDING_DURATION_S = 1.3;
+const LAUGH_DURATION_S = 0.9;
 
 export function createTurn() {
   return {
     friendIndex: 0,
     phase: 'showing',
     phaseAgeS: 1,
-    bounceAgeS: LAUGH_S,
+    bounceAgeS: LAUGH_DURATION_S,
     isRevealRequested: false,
     isBounceRequested: false,
   };
 }
 
 export function isLaughing(turn) {
-  return turn.bounceAgeS < LAUGH_S;
+  return turn.bounceAgeS < LAUGH_DURATION_S;
 }
 
 function startPhase(turn, phase) {
@@ -39,13 +39,13 @@ function stepHidden(state) {
   if (turn.isRevealRequested) {
     requestSound(state, `${FRIEND_KINDS[turn.friendIndex]}Chime`);
     startPhase(turn, 'rising');
-  } else if (turn.phaseAgeS >= HIDDEN_S) {
+  } else if (turn.phaseAgeS >= HIDDEN_DURATION_S) {
     startPhase(turn, 'rising');
   }
 }
 
 function stepRising({ turn }) {
-  if (turn.phaseAgeS >= (turn.isRevealRequested ? TOUCHED_RISING_S : RISING_S)) {
+  if (turn.phaseAgeS >= (turn.isRevealRequested ? TOUCHED_RISING_DURATION_S : RISING_DURATION_S)) {
     turn.isRevealRequested = false;
     startPhase(turn, 'showing');
   }
@@ -53,20 +53,20 @@ function stepRising({ turn }) {
 
 function stepShowing({ turn }) {
   // A bounce ends before the next starts, which limits any rate of taps to two bounces a second.
-  if (turn.bounceAgeS < BOUNCE_S) {
+  if (turn.bounceAgeS < BOUNCE_DURATION_S) {
     return;
   }
   if (turn.isBounceRequested) {
     turn.isBounceRequested = false;
     turn.bounceAgeS = 0;
   }
-  if (turn.phaseAgeS >= (isLaughing(turn) ? MAX_SHOWING_S : MIN_SHOWING_S)) {
+  if (turn.phaseAgeS >= (isLaughing(turn) ? MAX_SHOWING_DURATION_S : MIN_SHOWING_DURATION_S)) {
     startPhase(turn, 'hiding');
   }
 }
 
 function stepHiding({ turn }) {
-  if (turn.phaseAgeS >= HIDING_S) {
+  if (turn.phaseAgeS >= HIDING_DURATION_S) {
     turn.friendIndex = (turn.friendIndex + 1) % FRIEND_KINDS.length;
     startPhase(turn, 'hidden');
   }

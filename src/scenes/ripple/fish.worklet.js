@@ -17,10 +17,10 @@ const FISH = [
 const PHONE_FISH_COUNT = 4;
 const TABLET_MIN_WIDTH = 560;
 const BODY_RADIUS = 44;
-const TOUCH_MARGIN = 12;
+const HIT_SLOP = 12;
 const EDGE_MARGIN = 20;
-const CHASE_S = 3;
-const GREETING_S = 1.5;
+const CHASE_DURATION_S = 3;
+const GREETING_DURATION_S = 1.5;
 const MAX_CHASE_SPEED = 105;
 const FINGER_CLEARANCE = 30;
 const FISH_CLEARANCE = 16;
@@ -44,7 +44,7 @@ export function createFish({ width, height }) {
         x: relativeX * width,
         y: relativeY * height,
         radius: BODY_RADIUS * size,
-        homeY: relativeY * height,
+        baseY: relativeY * height,
         cruiseY: relativeY * height,
         velocityX: direction * cruiseSpeed,
         velocityY: 0,
@@ -61,11 +61,11 @@ export function createFish({ width, height }) {
 }
 
 export function findFishAt(state, point) {
-  return state.sprites.fish.find(fish => getDistance(fish, point) <= fish.radius + TOUCH_MARGIN);
+  return state.sprites.fish.find(fish => getDistance(fish, point) <= fish.radius + HIT_SLOP);
 }
 
 export function touchFish(state, fish) {
-  fish.greetingEndS = state.timeS + GREETING_S;
+  fish.greetingEndS = state.timeS + GREETING_DURATION_S;
 }
 
 /** Sends each fish toward its nearest finger. It keeps that target for a while after the lift. */
@@ -78,7 +78,7 @@ export function attractFish(state) {
         minDistance = distance;
         fish.target.x = pointer.x;
         fish.target.y = pointer.y;
-        fish.chaseEndS = state.timeS + CHASE_S;
+        fish.chaseEndS = state.timeS + CHASE_DURATION_S;
       }
     }
   }
@@ -93,7 +93,7 @@ function steerAcrossPond(state, fish, deltaS) {
   const distanceAhead = fish.direction > 0 ? state.width - fish.x : fish.x;
   if (distanceAhead < EDGE_MARGIN) {
     fish.direction = -fish.direction;
-    fish.cruiseY = fish.homeY + getRandom(state, -0.06, 0.06) * state.height;
+    fish.cruiseY = fish.baseY + getRandom(state, -0.06, 0.06) * state.height;
   }
   const { cruiseSpeed } = fish;
   const wanderY = fish.cruiseY + 26 * Math.sin(0.5 * state.timeS + 2 * fish.index + 4);

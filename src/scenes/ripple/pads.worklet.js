@@ -18,7 +18,7 @@ export const FLOWER_COUNT = 2;
 const PAD_ART_RADIUS = 52;
 const PUSH_RANGE = 260;
 const PUSH_SPEED = 110;
-const BLOOM_S = 0.9;
+const BLOOM_DURATION_S = 0.9;
 const FLOAT_SPRING = { frequencyHz: 0.55, dampingRatio: 0.4 };
 const BLOOM_SPRING = { frequencyHz: 1.6, dampingRatio: 0.4 };
 
@@ -42,7 +42,7 @@ export function findPadAt(state, point) {
 }
 
 export function touchPad(state, pad) {
-  pad.bloomEndS = state.timeS + BLOOM_S;
+  pad.bloomEndS = state.timeS + BLOOM_DURATION_S;
 }
 
 function pushSpring(spring, speed) {

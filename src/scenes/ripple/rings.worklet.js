@@ -12,7 +12,7 @@ const RIPPLE_RINGS = [
 ];
 const WAKE_LIFETIME_S = 1.4;
 const START_SCALE = 0.2;
-const FADE_IN_S = 0.03;
+const FADE_IN_DURATION_S = 0.03;
 
 /** Spawns concentric rings at `point`, as they are `ageS` after a drop. */
 export function spawnRipple(state, { x, y }, ageS = 0) {
@@ -28,6 +28,6 @@ export function spawnWakeRing(state, { x, y }) {
 export function stepRing(_state, ring) {
   const progress = ring.ageS / ring.lifetimeS;
   setScale(ring, lerp(START_SCALE, 1, 0.75 * easeOut(progress) + 0.25 * progress));
-  ring.opacity = clamp(ring.ageS / FADE_IN_S, 0, 1) * (1 - easeInOut(progress));
+  ring.opacity = clamp(ring.ageS / FADE_IN_DURATION_S, 0, 1) * (1 - easeInOut(progress));
   ring.isActive = progress < 1;
 }

@@ -3,7 +3,7 @@
 import { clamp } from '../engine/math.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
 import { spawnAlongDrag, startDrag } from '../shared/drags.worklet';
-import { splashAt } from './drops.worklet';
+import { spawnSplash } from './drops.worklet';
 import { attractFish, findFishAt, touchFish } from './fish.worklet';
 import { findPadAt, pushPads, touchPad } from './pads.worklet';
 import { spawnWakeRing } from './rings.worklet';
@@ -34,7 +34,7 @@ function spawnWake(state, point) {
 export function handleTouchDown(state, pointer) {
   startDrag(pointer);
   pointer.nextPulseS = state.timeS + PULSE_INTERVAL_S;
-  splashAt(state, pointer);
+  spawnSplash(state, pointer);
   // A tap can end before the next step.
   attractFish(state);
 

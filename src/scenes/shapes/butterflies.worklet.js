@@ -27,11 +27,11 @@ const FLIGHT_SPEED = 175;
 const FLAP_RATE = 11;
 const TRAIL_SPACING = 30;
 const TAIL_OFFSET = 54;
-const TOUCH_REACH = 110;
+const TOUCH_RADIUS = 110;
 const SWELL_SPRING = { frequencyHz: 2, dampingRatio: 0.3 };
 const SWELL_SPEED = 2.2;
 const OFFSCREEN_MARGIN = 130;
-const RECALL_DURATION_S = 0.24;
+const SHRINK_DURATION_S = 0.24;
 
 /** Returns the pool `butterflies`, and a pool for each part. The index selects the colour. */
 export function createButterflyPools() {
@@ -54,7 +54,7 @@ export function reserveButterfly(state) {
   const butterfly = sortOldestFirst(butterflies).find(({ index }) =>
     shapes.every(shape => shape.detail.colorIndex !== index),
   );
-  butterfly.isRecalled = true;
+  butterfly.isShrinking = true;
   return butterfly;
 }
 
@@ -68,7 +68,7 @@ export function releaseButterfly(state, shape) {
     startHeadScale: (shape.scaleX / state.characterScale) * (CIRCLE_DIAMETER / HEAD_DIAMETER),
     course: side * getRandom(state, 0.15, 0.35),
     swerve: side * getRandom(state, 0.45, 0.7),
-    isRecalled: false,
+    isShrinking: false,
     size: 1,
     swell: createSpring(1, SWELL_SPRING),
     trailDistance: 0,
@@ -76,10 +76,10 @@ export function releaseButterfly(state, shape) {
   activateSprite(state.sprites.butterflies[shape.detail.colorIndex], fields);
 }
 
-/** Makes the butterflies within TOUCH_REACH of `point` swell and spring back. */
-export function startleButterfliesNear(state, point) {
+/** Makes the butterflies within TOUCH_RADIUS of `point` swell and spring back. */
+export function swellButterfliesNear(state, point) {
   for (const butterfly of state.sprites.butterflies) {
-    if (butterfly.isActive && getDistance(butterfly, point) <= TOUCH_REACH) {
+    if (butterfly.isActive && getDistance(butterfly, point) <= TOUCH_RADIUS) {
       butterfly.swell.velocity = SWELL_SPEED;
     }
   }
@@ -129,8 +129,8 @@ function flyButterfly(state, butterfly, deltaS) {
 }
 
 export function stepButterfly(state, butterfly, deltaS) {
-  if (butterfly.isRecalled) {
-    butterfly.size -= deltaS / RECALL_DURATION_S;
+  if (butterfly.isShrinking) {
+    butterfly.size -= deltaS / SHRINK_DURATION_S;
   }
   flyButterfly(state, butterfly, deltaS);
   poseParts(state, butterfly);

@@ -4,7 +4,7 @@ import { approachTarget, getDistance } from '../engine/math.worklet';
 import { createSprite, setScale } from '../engine/sprites.worklet';
 import { getScenePoint } from '../shared/layout.worklet';
 
-const REACH = 130;
+const TOUCH_RADIUS = 130;
 const TOUCH_SPIN_RATE = 9;
 const SPIN_DECAY_RATE = 2;
 const FLOWERS = [
@@ -32,10 +32,10 @@ export function createStars(state) {
   return STARS.map(star => createOrnament(getScenePoint(state, star), star.size));
 }
 
-/** Spins the flowers and stars within REACH of `point`. */
+/** Spins the flowers and stars within TOUCH_RADIUS of `point`. */
 export function spinOrnamentsNear(state, point) {
   for (const ornament of state.sprites.flowers.concat(state.sprites.stars)) {
-    if (getDistance(ornament, point) <= REACH) {
+    if (getDistance(ornament, point) <= TOUCH_RADIUS) {
       ornament.spinRate = TOUCH_SPIN_RATE;
     }
   }

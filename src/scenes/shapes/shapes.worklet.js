@@ -4,7 +4,7 @@ import { easeOut, getDistance, getSpringProgress } from '../engine/math.worklet'
 import { createSprite, setSquashedScale } from '../engine/sprites.worklet';
 import { createSpring, stepSpring } from '../shared/springs.worklet';
 import { releaseButterfly, reserveButterfly } from './butterflies.worklet';
-import { getShapeHomes } from './layout.worklet';
+import { getRestPoints } from './layout.worklet';
 
 const SETTLED_AGE_S = 2;
 const MORPH_DURATION_S = 0.5;
@@ -22,10 +22,10 @@ const HOP_STRETCH_SPEED = 0.9;
  * start of the phase. Its `detail` is `{ colorIndex, roundness }`, with `roundness` from 0 to 1.
  */
 export function createShapes(state) {
-  return getShapeHomes(state).map((home, index) =>
+  return getRestPoints(state).map((restPoint, index) =>
     createSprite({
       index,
-      home,
+      restPoint,
       phase: 'square',
       ageS: SETTLED_AGE_S,
       growthStartS: -SETTLED_AGE_S,
@@ -90,8 +90,9 @@ export function stepShape(state, shape, deltaS) {
   const breath = Math.sin(1.7 * idleTimeS);
   const offsetX = stepSpring(shape.offsetX, 0, deltaS);
 
-  shape.x = shape.home.x + 6 * Math.sin(0.6 * idleTimeS) + offsetX;
-  shape.y = shape.home.y + 8 * Math.sin(0.9 * idleTimeS) + stepSpring(shape.offsetY, 0, deltaS);
+  shape.x = shape.restPoint.x + 6 * Math.sin(0.6 * idleTimeS) + offsetX;
+  shape.y =
+    shape.restPoint.y + 8 * Math.sin(0.9 * idleTimeS) + stepSpring(shape.offsetY, 0, deltaS);
   shape.rotation = 0.008 * offsetX - 0.12 * Math.cos(0.8 * idleTimeS) - 0.9 * (1 - growth);
   shape.opacity = shape.phase === 'empty' ? 0 : 1;
   setSquashedScale(

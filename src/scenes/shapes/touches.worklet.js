@@ -2,7 +2,7 @@
 
 import { requestSound } from '../engine/soundRequests.worklet';
 import { startReaction } from '../shared/reactiveFace.worklet';
-import { startleButterfliesNear } from './butterflies.worklet';
+import { swellButterfliesNear } from './butterflies.worklet';
 import { spinOrnamentsNear } from './ornaments.worklet';
 import { advanceShape, findNearestShape, nudgeShape } from './shapes.worklet';
 import { spawnStarRing } from './sparkles.worklet';
@@ -15,22 +15,22 @@ const NOTE_OFFSETS = { square: 0, circle: 1, empty: 2 };
 // leave before the next square grows, so that fast taps can't make the area flash.
 const MIN_PHASE_DURATIONS_S = { square: 0.12, circle: 0.12, empty: 0.9 };
 
-function announceButterfly(state, shape) {
+function startButterflyReactions(state, shape) {
   requestSound(state, 'flutter');
-  state.sprites.shapes.forEach(spectator => startReaction(state, spectator, shape));
+  state.sprites.shapes.forEach(otherShape => startReaction(state, otherShape, shape));
 }
 
 export function handleTouchDown(state, pointer) {
   const shape = findNearestShape(state, pointer);
   spawnStarRing(state, pointer);
   spinOrnamentsNear(state, pointer);
-  startleButterfliesNear(state, pointer);
+  swellButterfliesNear(state, pointer);
   startReaction(state, shape, pointer);
   nudgeShape(shape, pointer);
   if (shape.ageS >= MIN_PHASE_DURATIONS_S[shape.phase]) {
     advanceShape(state, shape);
     if (shape.phase === 'empty') {
-      announceButterfly(state, shape);
+      startButterflyReactions(state, shape);
     }
   }
   requestSound(state, STEP_NOTES[shape.index + NOTE_OFFSETS[shape.phase]]);
