@@ -1,17 +1,11 @@
 'worklet';
 
 import { approachTarget, easeInOut, getSpringProgress } from '../engine/math.worklet';
-import { setScale, spawnSprite } from '../engine/sprites.worklet';
+import { findReleasedSprite, setScale, spawnSprite } from '../engine/sprites.worklet';
 
 const FADE_DURATION_S = 1.5;
-
-/** Spawns the light that stays under `pointer`. Its `strength`, from 0 to 1, attracts orbs. */
-export function spawnLight(state, pointer) {
-  const { lights } = state.sprites;
-  const { x, y } = pointer;
-  const light = spawnSprite(lights, { x, y, targetX: x, targetY: y, isHeld: true, fade: 0 });
-  pointer.lightIndex = lights.indexOf(light);
-}
+const RECOVERY_DURATION_S = 0.3;
+const REUSE_DISTANCE = 40;
 
 export function moveLight(state, pointer) {
   const light = state.sprites.lights[pointer.lightIndex];
@@ -19,12 +13,28 @@ export function moveLight(state, pointer) {
   light.targetY = pointer.y;
 }
 
+/**
+ * Gives `pointer` a light, whose `strength`, from 0 to 1, attracts orbs. A nearby fading light is
+ * reused, so that fast taps don't flash.
+ */
+export function assignLight(state, pointer) {
+  const { lights } = state.sprites;
+  const light =
+    findReleasedSprite(lights, pointer, REUSE_DISTANCE) ??
+    spawnSprite(lights, { x: pointer.x, y: pointer.y, fade: 0 });
+  light.isHeld = true;
+  pointer.lightIndex = lights.indexOf(light);
+  moveLight(state, pointer);
+}
+
 export function releaseLight(state, pointer) {
   state.sprites.lights[pointer.lightIndex].isHeld = false;
 }
 
 export function stepLight(_state, light, deltaS) {
-  if (!light.isHeld) {
+  if (light.isHeld) {
+    light.fade = Math.max(light.fade - deltaS / RECOVERY_DURATION_S, 0);
+  } else {
     light.fade += deltaS / FADE_DURATION_S;
   }
   light.strength = 1 - easeInOut(light.fade);

@@ -3,7 +3,7 @@
 import { createParts, createPool, createSprite, stepPool } from '../engine/sprites.worklet';
 import { spawnAlongDrag, startDrag } from '../shared/drags.worklet';
 import { createGradients, createWashes, stepGradients, stepWash } from './background.worklet';
-import { moveLight, releaseLight, spawnLight, stepLight } from './lights.worklet';
+import { moveLight, releaseLight, assignLight, stepLight } from './lights.worklet';
 import {
   spawnAmbientMote,
   spawnInitialMotes,
@@ -46,7 +46,7 @@ function stepState(state, deltaS) {
 
 function handleTouchDown(state, pointer) {
   startDrag(pointer);
-  spawnLight(state, pointer);
+  assignLight(state, pointer);
   spawnMoteBurst(state, pointer);
 }
 

@@ -1,5 +1,7 @@
 'worklet';
 
+import { getDistance } from './math.worklet';
+
 /**
  * Returns a visible sprite with the scene's own `fields`. `rotation` is in radians. The engine
  * advances `ageS`, and passes `detail` to the view whenever its identity changes.
@@ -32,6 +34,13 @@ export function createParts(count) {
 
 export function hasInactiveSprite(pool) {
   return pool.some(sprite => !sprite.isActive);
+}
+
+/** Returns an active sprite of `pool` that isn't held and is within `maxDistance` of `point`. */
+export function findReleasedSprite(pool, point, maxDistance) {
+  return pool.find(
+    sprite => sprite.isActive && !sprite.isHeld && getDistance(sprite, point) <= maxDistance,
+  );
 }
 
 function findReusableSprite(pool) {
