@@ -8,9 +8,8 @@ const TEN_FINGERS = Array.from({ length: 10 }, (_, id) => ({
   x: id % 2 ? 300 : 90,
   y: 60 + 78 * id,
 }));
-const WINDOW_SIZES = [
+const OTHER_SCENE_SIZES = [
   { width: 390, height: 692 },
-  { width: 390, height: 844 },
   { width: 874, height: 607 },
 ];
 
@@ -53,6 +52,16 @@ function isBoundedJsonValue(value) {
   return value === null || typeof value === 'string' || typeof value === 'boolean';
 }
 
+function findInvalidValues(state) {
+  return collectLeafValues(state).filter(value => !isBoundedJsonValue(value));
+}
+
+function collectObjects(value) {
+  return value !== null && typeof value === 'object'
+    ? [value, ...Object.values(value).flatMap(collectObjects)]
+    : [];
+}
+
 describe.each(Object.entries(SCENES))('%s', (screenKey, { simulation, sounds }) => {
   const { group, usesSound } = getPlayScreen(screenKey);
   const createDriver = options => createSceneDriver(simulation, { group, ...options });
@@ -70,9 +79,8 @@ describe.each(Object.entries(SCENES))('%s', (screenKey, { simulation, sounds }) 
     reduceMotion => {
       const driver = createDriver({ reduceMotion });
 
-      const frames = Array.from({ length: 40 }, () => {
-        driver.advance(1000);
-        return JSON.stringify(driver.getPoses());
+      const frames = driver.sample(40, () => JSON.stringify(driver.getPoses()), {
+        intervalMs: 1000,
       });
 
       expect(frames.findIndex((frame, index) => frame === frames[index + 1])).toBe(-1);
@@ -91,47 +99,69 @@ describe.each(Object.entries(SCENES))('%s', (screenKey, { simulation, sounds }) 
     expect(findIgnoredFingers(createDriver())).toEqual([]);
   });
 
-  test('responds to each of ten fingers after random input has filled its pools', () => {
-    const driver = createDriver();
-    playRandomly(driver, 10_000);
-    releaseAllFingers(driver);
+  describe('after 210 s of random input', () => {
+    let driver;
+    let earlyValueCount;
+    let requestedNames;
 
-    expect(findIgnoredFingers(driver)).toEqual([]);
+    beforeAll(() => {
+      driver = createDriver();
+      const earlyNames = playRandomly(driver, 30_000);
+      earlyValueCount = collectLeafValues(driver.state).length;
+      requestedNames = [...earlyNames, ...playRandomly(driver, 180_000)];
+    });
+
+    test('has finite JSON state', () => {
+      expect(findInvalidValues(driver.state)).toEqual([]);
+    });
+
+    test('has not grown its state since the first 30 s', () => {
+      expect(collectLeafValues(driver.state).length / earlyValueCount).toBeLessThan(1.3);
+    });
+
+    test('has requested only sounds that it defines', () => {
+      expect(Object.keys(sounds)).toEqual(expect.arrayContaining(requestedNames));
+    });
+
+    // An object that two states share is a module constant, which is frozen on the phone.
+    test('shares no object with another state', () => {
+      const otherDriver = createDriver();
+      playRandomly(otherDriver, 2000);
+
+      const otherObjects = new Set(collectObjects(otherDriver.state));
+
+      expect(collectObjects(driver.state).filter(object => otherObjects.has(object))).toEqual([]);
+    });
+
+    test('responds to each of ten fingers, although its pools are full', () => {
+      const releasedDriver = driver.clone();
+
+      releaseAllFingers(releasedDriver);
+
+      expect(findIgnoredFingers(releasedDriver)).toEqual([]);
+    });
+
+    test('holds no sprite once its touches end', () => {
+      const releasedDriver = driver.clone();
+
+      releaseAllFingers(releasedDriver);
+      releasedDriver.advance(FRAME_MS);
+
+      const sprites = Object.values(releasedDriver.state.sprites).flat();
+      expect(sprites.filter(sprite => sprite.isActive && sprite.isHeld)).toEqual([]);
+    });
   });
 
-  test('holds no sprite after its touches end', () => {
-    const driver = createDriver();
-    playRandomly(driver, 10_000);
-
-    releaseAllFingers(driver);
-    driver.advance(FRAME_MS);
-
-    const sprites = Object.values(driver.state.sprites).flat();
-    expect(sprites.filter(sprite => sprite.isActive && sprite.isHeld)).toEqual([]);
-  });
-
-  test.each(WINDOW_SIZES)(
+  test.each(OTHER_SCENE_SIZES)(
     'keeps finite JSON state under random input at $width by $height',
     size => {
       const driver = createDriver(size);
 
       playRandomly(driver, 60_000);
 
-      expect(collectLeafValues(driver.state).filter(value => !isBoundedJsonValue(value))).toEqual(
-        [],
-      );
+      expect(findInvalidValues(driver.state)).toEqual([]);
     },
   );
-
-  test('does not grow its state under random input', () => {
-    const driver = createDriver();
-    playRandomly(driver, 30_000);
-    const earlyValueCount = collectLeafValues(driver.state).length;
-
-    playRandomly(driver, 180_000);
-
-    expect(collectLeafValues(driver.state).length / earlyValueCount).toBeLessThan(1.3);
-  });
 
   test('continues identically after a JSON round trip of its state', () => {
     const driver = createDriver();

@@ -1,5 +1,5 @@
 import { getPeak, SAMPLE_RATE, sliceSeconds } from '../../../test/audioAnalysis';
-import { createSceneDriver, FRAME_MS } from '../../../test/sceneDriver';
+import { createSceneDriver } from '../../../test/sceneDriver';
 import { simulation } from './simulation.worklet';
 import { sounds } from './sounds';
 
@@ -13,14 +13,6 @@ const [CAT, DOG] = ANIMALS;
 
 function createDriver(options) {
   return createSceneDriver(simulation, { group: 'playful', ...options });
-}
-
-/** Advances `frameCount` frames, and returns `getValue(sprites, frameIndex)` after each. */
-function recordFrames(driver, frameCount, getValue) {
-  return Array.from({ length: frameCount }, (_, frameIndex) => {
-    driver.advance(FRAME_MS);
-    return getValue(driver.state.sprites, frameIndex);
-  });
 }
 
 describe('calls', () => {
@@ -88,8 +80,9 @@ describe.each([false, true])('with reduceMotion %s, the mouth', reduceMotion => 
     const samples = sounds[callName](SAMPLE_RATE);
     const driver = createDriver({ reduceMotion });
     driver.press(touch);
-    return recordFrames(driver, 100, ({ mouths }, frameIndex) => ({
-      opening: mouths[index].scaleY,
+    const openings = driver.sample(100, ({ mouths }) => mouths[index].scaleY);
+    return openings.map((opening, frameIndex) => ({
+      opening,
       amplitude: getPeak(sliceSeconds(samples, frameIndex / 60, (frameIndex + 1) / 60)),
     }));
   }
@@ -121,7 +114,7 @@ describe('a touch', () => {
   test('in every frame lifts an animal by less than 40 units', () => {
     const driver = createDriver();
 
-    const heights = recordFrames(driver, 120, ({ animals: [, dog] }) => {
+    const heights = driver.sample(120, ({ animals: [, dog] }) => {
       driver.press(DOG.touch);
       return dog.groundY - dog.y;
     });
@@ -173,7 +166,7 @@ describe('a touch', () => {
 
 describe('without a touch', () => {
   test.each(['heads', 'leftEars', 'rightEars', 'tails'])('all four %s sway', poolName => {
-    const frames = recordFrames(createDriver(), 400, sprites =>
+    const frames = createDriver().sample(400, sprites =>
       sprites[poolName].map(part => part.rotation),
     );
 
@@ -186,7 +179,7 @@ describe('without a touch', () => {
   });
 
   test('the animals wave in turn', () => {
-    const wavingIndexes = recordFrames(createDriver(), 420, ({ leftArms }) =>
+    const wavingIndexes = createDriver().sample(420, ({ leftArms }) =>
       leftArms.findIndex(arm => arm.rotation > 1),
     );
 

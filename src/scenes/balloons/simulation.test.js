@@ -1,13 +1,8 @@
-import { createSceneDriver, FRAME_MS } from '../../../test/sceneDriver';
+import { createEmptySceneDriver, createSceneDriver, FRAME_MS } from '../../../test/sceneDriver';
 import { getIntactBalloons, spawnBalloon } from './balloons.worklet';
 import { simulation } from './simulation.worklet';
 
 const CENTER = { x: 195, y: 420 };
-
-function createEmptySky(options) {
-  const touchOnlySimulation = { ...simulation, populateState: undefined, spawnAmbient: undefined };
-  return createSceneDriver(touchOnlySimulation, { group: 'playful', ...options });
-}
 
 function addBalloon(driver, fields) {
   return spawnBalloon(driver.state, { ...CENTER, size: 1, ageS: 2, ...fields });
@@ -15,16 +10,23 @@ function addBalloon(driver, fields) {
 
 describe('a touch on open sky', () => {
   test('inflates a balloon under the finger', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
 
     driver.press(CENTER);
 
     expect(driver.getActiveSprites('balloons')).toMatchObject([{ x: 195, y: 420 }]);
+  });
+
+  test('plays the inflation sound', () => {
+    const driver = createEmptySceneDriver(simulation);
+
+    driver.press(CENTER);
+
     expect(driver.takeSounds()).toEqual(['inflate']);
   });
 
   test('inflates it to the largest size while held', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
 
     driver.press(CENTER);
     driver.advance(8000);
@@ -33,7 +35,7 @@ describe('a touch on open sky', () => {
   });
 
   test('drags it', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     driver.press(CENTER);
 
     driver.move({ x: 195, y: 600 });
@@ -43,7 +45,7 @@ describe('a touch on open sky', () => {
   });
 
   test('lets it rise out of the scene after the finger lifts', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     driver.press(CENTER);
 
     driver.release();
@@ -53,7 +55,7 @@ describe('a touch on open sky', () => {
   });
 
   test('deflates the oldest of ten balloons', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     const balloons = Array.from({ length: 10 }, (_, index) =>
       addBalloon(driver, { y: 100, ageS: 20 - index }),
     );
@@ -66,7 +68,7 @@ describe('a touch on open sky', () => {
 
 describe('a touch on a balloon', () => {
   test('pops it within 150 ms', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     addBalloon(driver);
 
     driver.press({ x: 260, y: 420 });
@@ -79,7 +81,7 @@ describe('a touch on a balloon', () => {
     [1, 'popSmall'],
     [1.8, 'popHuge'],
   ])('of size %s plays %s', (size, soundName) => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     addBalloon(driver, { size });
 
     driver.press(CENTER);
@@ -88,7 +90,7 @@ describe('a touch on a balloon', () => {
   });
 
   test('drops its string', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     addBalloon(driver);
     driver.advance(FRAME_MS);
 
@@ -99,7 +101,7 @@ describe('a touch on a balloon', () => {
   });
 
   test('blows its neighbour away', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     addBalloon(driver, { x: 100 });
     const neighbor = addBalloon(driver, { x: 220 });
 
@@ -110,7 +112,7 @@ describe('a touch on a balloon', () => {
   });
 
   test('also pops the balloons that the finger sweeps across', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     addBalloon(driver);
     addBalloon(driver, { y: 700 });
 
@@ -127,7 +129,7 @@ describe('a touch on a balloon', () => {
   ])(
     'that is $ageMs ms old leaves it $phase, with reduceMotion $reduceMotion',
     ({ ageMs, reduceMotion, phase }) => {
-      const driver = createEmptySky({ reduceMotion });
+      const driver = createEmptySceneDriver(simulation, { reduceMotion });
       driver.press(CENTER);
       driver.advance(ageMs);
 
@@ -140,7 +142,7 @@ describe('a touch on a balloon', () => {
 
 describe('confetti', () => {
   function popBalloon(options) {
-    const driver = createEmptySky(options);
+    const driver = createEmptySceneDriver(simulation, options);
     addBalloon(driver);
     driver.press(CENTER);
     return driver;
@@ -184,10 +186,11 @@ test.each([false, true])(
   reduceMotion => {
     const driver = createSceneDriver(simulation, { group: 'playful', reduceMotion });
 
-    const visibleCounts = Array.from({ length: 90 }, () => {
-      driver.advance(1000);
-      return getIntactBalloons(driver.state).filter(({ y }) => y > 0 && y < 844).length;
-    });
+    const visibleCounts = driver.sample(
+      90,
+      () => getIntactBalloons(driver.state).filter(({ y }) => y > 0 && y < 844).length,
+      { intervalMs: 1000 },
+    );
 
     expect(visibleCounts).not.toContain(0);
   },

@@ -1,5 +1,10 @@
 import { createFakeAudioContext } from '../../../test/fakeAudioContext';
-import { createSceneDriver, FRAME_MS, sendRandomTouch } from '../../../test/sceneDriver';
+import {
+  createEmptySceneDriver,
+  createSceneDriver,
+  FRAME_MS,
+  sendRandomTouch,
+} from '../../../test/sceneDriver';
 import { createMixer } from '../../audio/mixer';
 import { spawnBubble } from './bubbles.worklet';
 import { simulation } from './simulation.worklet';
@@ -7,11 +12,6 @@ import { sounds } from './sounds';
 import { insertToy, TOY_KINDS } from './toys.worklet';
 
 const WHALE_POINT = { x: 240, y: 740 };
-
-/** Returns a driver with no initial bubbles and no ambient ones. */
-function createEmptySky(options) {
-  return createSceneDriver({ ...simulation, populateState: null, spawnAmbient: null }, options);
-}
 
 function addBubble(driver, fields) {
   return spawnBubble(driver.state, {
@@ -34,7 +34,7 @@ function popToy(driver, kind) {
 
 describe('blowing', () => {
   test('a touch on open sky blows a bubble 70 across under the finger', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
 
     driver.press({ x: 100, y: 300 });
 
@@ -42,7 +42,7 @@ describe('blowing', () => {
   });
 
   test('holding inflates the bubble to 190 across', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
 
     driver.press({ x: 200, y: 300 });
     driver.advance(10_000);
@@ -51,7 +51,7 @@ describe('blowing', () => {
   });
 
   test('lifting the finger lets the bubble rise', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     driver.press({ x: 200, y: 300 });
 
     driver.release();
@@ -66,7 +66,7 @@ describe('blowing', () => {
   ])(
     'with reduceMotion %s, a drag of 350 leaves %i small bubbles',
     (reduceMotion, expectedCount) => {
-      const driver = createEmptySky({ reduceMotion });
+      const driver = createEmptySceneDriver(simulation, { reduceMotion });
       driver.press({ x: 20, y: 300 });
 
       driver.move({ x: 370, y: 300 });
@@ -76,7 +76,7 @@ describe('blowing', () => {
   );
 
   test('a held bubble survives 50 more taps', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     driver.press({ id: 1, x: 60, y: 60 });
 
     for (let tap = 0; tap < 50; tap++) {
@@ -96,7 +96,7 @@ describe('popping', () => {
   ])(
     'a touch %i from the centre of a bubble of radius 50 makes %i bursts',
     (distance, expectedCount) => {
-      const driver = createEmptySky();
+      const driver = createEmptySceneDriver(simulation);
       addBubble(driver, { x: 200, radius: 50 });
 
       driver.press({ x: 200 + distance, y: 300 });
@@ -106,7 +106,7 @@ describe('popping', () => {
   );
 
   test('pops only the topmost of two overlapping bubbles', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     const bubbles = [addBubble(driver), addBubble(driver)];
 
     driver.press({ x: 200, y: 300 });
@@ -119,7 +119,7 @@ describe('popping', () => {
     [50, 'popG5'],
     [95, 'popG4'],
   ])('a bubble of radius %i sounds %s', (radius, expectedSound) => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     addBubble(driver, { radius });
 
     driver.press({ x: 200, y: 300 });
@@ -128,7 +128,7 @@ describe('popping', () => {
   });
 
   test('a finger that began by popping pops what it sweeps across', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     addBubble(driver, { y: 100 });
     addBubble(driver, { y: 300 });
     addBubble(driver, { y: 500 });
@@ -140,7 +140,7 @@ describe('popping', () => {
   });
 
   test('a finger that began by blowing pops nothing', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     const bubble = addBubble(driver);
     driver.press({ x: 200, y: 100 });
 
@@ -152,7 +152,7 @@ describe('popping', () => {
 
 describe('floating', () => {
   test('a small bubble rises faster than a large one', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     const smallBubble = addBubble(driver, { x: 50, radius: 15 });
     const largeBubble = addBubble(driver, { x: 260, radius: 90 });
 
@@ -162,7 +162,7 @@ describe('floating', () => {
   });
 
   test('overlapping bubbles separate', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     const leftBubble = addBubble(driver, { x: 180 });
     const rightBubble = addBubble(driver, { x: 210 });
 
@@ -172,7 +172,7 @@ describe('floating', () => {
   });
 
   test('the side edge pushes a bubble inward', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     const bubble = addBubble(driver, { x: 0 });
 
     driver.advance(2000);
@@ -183,7 +183,7 @@ describe('floating', () => {
 
 describe('toys', () => {
   test('about one large bubble in four holds a toy', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     let toyCount = 0;
 
     for (let trial = 0; trial < 1000; trial++) {
@@ -198,7 +198,7 @@ describe('toys', () => {
   });
 
   test('a released star leaves at the top', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     const star = popToy(driver, 'star');
 
     driver.advance(4000);
@@ -207,7 +207,7 @@ describe('toys', () => {
   });
 
   test('a released fish dives into the sea', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     const fish = popToy(driver, 'fish');
 
     driver.advance(4000);
@@ -216,7 +216,7 @@ describe('toys', () => {
   });
 
   test('a released duck paddles off the side', () => {
-    const driver = createEmptySky();
+    const driver = createEmptySceneDriver(simulation);
     const duck = popToy(driver, 'duck');
 
     driver.advance(15_000);
@@ -231,7 +231,7 @@ describe('whale', () => {
     [false, 7],
     [true, 3],
   ])('with reduceMotion %s, a touch spouts %i bubbles', (reduceMotion, expectedCount) => {
-    const driver = createEmptySky({ reduceMotion });
+    const driver = createEmptySceneDriver(simulation, { reduceMotion });
 
     driver.press(WHALE_POINT);
 
@@ -243,10 +243,11 @@ describe('whale', () => {
     reduceMotion => {
       const driver = createSceneDriver(simulation, { reduceMotion });
 
-      const bubbleCounts = Array.from({ length: 120 }, () => {
-        driver.advance(1000);
-        return driver.getActiveSprites('largeBubbles').length;
-      });
+      const bubbleCounts = driver.sample(
+        120,
+        () => driver.getActiveSprites('largeBubbles').length,
+        { intervalMs: 1000 },
+      );
 
       expect(bubbleCounts).not.toContain(0);
     },

@@ -5,10 +5,6 @@ import { simulation } from './simulation.worklet';
 /** To the right of the largest orb, and out of range of the one in the top left corner. */
 const TOUCH_POINT = { x: 300, y: 480 };
 
-function createDriver(options) {
-  return createSceneDriver(simulation, options);
-}
-
 function getGradientOpacities(driver) {
   return driver.state.sprites.gradients.map(gradient => gradient.opacity);
 }
@@ -23,7 +19,7 @@ function getGradientWeights(driver) {
 
 /** Returns the orbs after a finger has rested on TOUCH_POINT for 1 s, and after 1 s without it. */
 function getOrbsWithAndWithoutTouch() {
-  const driver = createDriver();
+  const driver = createSceneDriver(simulation);
   const untouchedDriver = driver.clone();
   driver.press(TOUCH_POINT);
   driver.advance(1000);
@@ -38,7 +34,7 @@ describe('without a touch', () => {
     [45, 3],
     [60, 0],
   ])('after %i s the background is palette %i', (elapsedS, paletteIndex) => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
 
     driver.advance(1000 * elapsedS, 50);
 
@@ -46,7 +42,7 @@ describe('without a touch', () => {
   });
 
   test('the background changes by less than 1% in any 50 ms of its cycle', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
 
     const changes = Array.from({ length: 1220 }, () => {
       const previousWeights = getGradientWeights(driver);
@@ -60,18 +56,15 @@ describe('without a touch', () => {
   });
 
   test('an orb breathes', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
 
-    const radii = Array.from({ length: 60 }, () => {
-      driver.advance(100);
-      return Math.round(driver.state.sprites.orbs[0].radius);
-    });
+    const radii = driver.sample(60, ({ orbs }) => Math.round(orbs[0].radius), { intervalMs: 100 });
 
     expect([Math.min(...radii), Math.max(...radii)]).toEqual([76, 84]);
   });
 
   test('every orb is still whole on screen after two minutes', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
 
     driver.advance(120_000, 50);
 
@@ -104,23 +97,21 @@ describe('a touch', () => {
   });
 
   test('makes an orb smile, even if it ends within a frame', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
 
-    driver.press({ x: 113, y: 397 });
-    driver.release();
+    driver.tap({ x: 113, y: 397 });
     driver.advance(500);
 
     expect(driver.state.sprites.orbFaces[0].opacity).toBe(1);
   });
 
   test('repeated five times a second keeps an orb swollen, so that it does not flash', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
     const [orb] = driver.state.sprites.orbs;
 
     const swells = Array.from({ length: 240 }, (_, frame) => {
       if (frame % 12 === 0) {
-        driver.press({ x: orb.x, y: orb.y });
-        driver.release();
+        driver.tap({ x: orb.x, y: orb.y });
       }
       driver.advance(FRAME_MS);
       return orb.swell.value;
@@ -130,7 +121,7 @@ describe('a touch', () => {
   });
 
   test('keeps a light under a moving finger', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
     driver.press(TOUCH_POINT);
 
     driver.move({ x: 100, y: 200 });
@@ -141,8 +132,18 @@ describe('a touch', () => {
     ]);
   });
 
+  test('on a fading light reuses it', () => {
+    const driver = createSceneDriver(simulation);
+    driver.tap(TOUCH_POINT);
+    driver.advance(250);
+
+    driver.press(TOUCH_POINT);
+
+    expect(driver.getActiveSprites('lights')).toMatchObject([{ isHeld: true }]);
+  });
+
   test('leaves no light 2 s after the lift', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
     driver.press(TOUCH_POINT);
 
     driver.release();
@@ -157,7 +158,7 @@ describe.each([
   { reduceMotion: true, crossFade: 0.2, orbSpeed: 7.5, orbCount: 4, moteCount: 2 },
 ])('with reduceMotion $reduceMotion', ({ reduceMotion, ...expected }) => {
   test(`the colour is ${expected.crossFade} of the way to the next palette after 6 s`, () => {
-    const driver = createDriver({ reduceMotion });
+    const driver = createSceneDriver(simulation, { reduceMotion });
 
     driver.advance(6000);
 
@@ -165,7 +166,7 @@ describe.each([
   });
 
   test(`an orb drifts ${expected.orbSpeed} units a second`, () => {
-    const driver = createDriver({ reduceMotion, width: 607, height: 874 });
+    const driver = createSceneDriver(simulation, { reduceMotion, width: 607, height: 874 });
     const [orb] = driver.state.sprites.orbs;
     driver.advance(2500);
     const start = { x: orb.x, y: orb.y };
@@ -176,17 +177,19 @@ describe.each([
   });
 
   test(`the scene has ${expected.orbCount} orbs`, () => {
-    expect(createDriver({ reduceMotion }).getActiveSprites('orbs')).toHaveLength(expected.orbCount);
-  });
-
-  test(`the first frame has ${expected.moteCount} motes`, () => {
-    expect(createDriver({ reduceMotion }).getActiveSprites('ambientMotes')).toHaveLength(
-      expected.moteCount,
+    expect(createSceneDriver(simulation, { reduceMotion }).getActiveSprites('orbs')).toHaveLength(
+      expected.orbCount,
     );
   });
 
+  test(`the first frame has ${expected.moteCount} motes`, () => {
+    expect(
+      createSceneDriver(simulation, { reduceMotion }).getActiveSprites('ambientMotes'),
+    ).toHaveLength(expected.moteCount);
+  });
+
   test(`a touch scatters ${expected.moteCount} motes`, () => {
-    const driver = createDriver({ reduceMotion });
+    const driver = createSceneDriver(simulation, { reduceMotion });
 
     driver.press(TOUCH_POINT);
 

@@ -1,18 +1,5 @@
-import { createSceneDriver, FRAME_MS } from '../../../test/sceneDriver';
+import { createEmptySceneDriver, createSceneDriver, FRAME_MS } from '../../../test/sceneDriver';
 import { simulation } from './simulation.worklet';
-
-/** Returns a driver with no initial paint and no ambient drops. */
-function createEmptyDriver(options) {
-  return createSceneDriver(
-    { ...simulation, populateState: null, spawnAmbient: null },
-    { group: 'playful', ...options },
-  );
-}
-
-function tapPoint(driver, point) {
-  driver.press(point);
-  driver.release();
-}
 
 test('the first frame shows a rainbow of three colours', () => {
   const driver = createSceneDriver(simulation, { group: 'playful' });
@@ -24,16 +11,16 @@ test('the first frame shows a rainbow of three colours', () => {
 
 describe('blobs', () => {
   test('a tap makes a splat under the finger', () => {
-    const driver = createEmptyDriver();
+    const driver = createEmptySceneDriver(simulation);
 
-    tapPoint(driver, { x: 120, y: 400 });
+    driver.tap({ x: 120, y: 400 });
     driver.advance(FRAME_MS);
 
     expect(driver.getActiveSprites('splats')).toMatchObject([{ x: 120, y: 400 }]);
   });
 
   test('a tap that slips 15 units keeps its splat', () => {
-    const driver = createEmptyDriver();
+    const driver = createEmptySceneDriver(simulation);
 
     driver.press({ x: 120, y: 400 });
     driver.move({ x: 135, y: 400 });
@@ -43,7 +30,7 @@ describe('blobs', () => {
   });
 
   test('a resting finger that trembles keeps its splat', () => {
-    const driver = createEmptyDriver();
+    const driver = createEmptySceneDriver(simulation);
     driver.press({ x: 120, y: 400 });
 
     for (let moveCount = 0; moveCount < 40; moveCount++) {
@@ -55,7 +42,7 @@ describe('blobs', () => {
   });
 
   test('holding spreads the splat to 1.5 times its size', () => {
-    const driver = createEmptyDriver();
+    const driver = createEmptySceneDriver(simulation);
 
     driver.press({ x: 120, y: 400 });
     driver.advance(6000);
@@ -64,7 +51,7 @@ describe('blobs', () => {
   });
 
   test('dragging retracts the splat', () => {
-    const driver = createEmptyDriver();
+    const driver = createEmptySceneDriver(simulation);
 
     driver.press({ x: 120, y: 400 });
     driver.move({ x: 200, y: 400 });
@@ -74,24 +61,24 @@ describe('blobs', () => {
   });
 
   test.each([false, true])('a splat is gone within 4 s, with reduceMotion %s', reduceMotion => {
-    const driver = createEmptyDriver({ reduceMotion });
+    const driver = createEmptySceneDriver(simulation, { reduceMotion });
 
-    tapPoint(driver, { x: 120, y: 400 });
+    driver.tap({ x: 120, y: 400 });
     driver.advance(4000);
 
     expect(driver.getActiveSprites('splats')).toEqual([]);
   });
 
   test('each colour dabs on its own note', () => {
-    const driver = createEmptyDriver();
+    const driver = createEmptySceneDriver(simulation);
 
-    [60, 120, 180].forEach(x => tapPoint(driver, { x, y: 400 }));
+    [60, 120, 180].forEach(x => driver.tap({ x, y: 400 }));
 
     expect(driver.takeSounds()).toEqual(['dabG4', 'dabA4', 'dabC5']);
   });
 
   test('a drag of 200 units adds one smear to its dab', () => {
-    const driver = createEmptyDriver();
+    const driver = createEmptySceneDriver(simulation);
 
     driver.press({ x: 100, y: 400 });
     driver.move({ x: 300, y: 400 });
@@ -103,27 +90,27 @@ describe('blobs', () => {
 
 describe('drips', () => {
   test('a touch on a drip releases its drop', () => {
-    const driver = createEmptyDriver();
+    const driver = createEmptySceneDriver(simulation);
 
-    tapPoint(driver, { x: 230, y: 40 });
+    driver.tap({ x: 230, y: 40 });
 
     expect(driver.getActiveSprites('drops')).toMatchObject([{ colorIndex: 3 }]);
   });
 
   test('a drop lands below its drip as a blob of its colour', () => {
-    const driver = createEmptyDriver();
+    const driver = createEmptySceneDriver(simulation);
 
-    tapPoint(driver, { x: 230, y: 40 });
+    driver.tap({ x: 230, y: 40 });
     driver.advance(3000);
 
     expect(driver.getActiveSprites('brushes')).toMatchObject([{ colorIndex: 3, x: 227.5 }]);
   });
 
   test('a drop replaces no blob when the pool is full', () => {
-    const driver = createEmptyDriver();
+    const driver = createEmptySceneDriver(simulation);
 
     for (let tapCount = 0; tapCount < 12; tapCount++) {
-      tapPoint(driver, { x: 230, y: 40 });
+      driver.tap({ x: 230, y: 40 });
     }
     driver.advance(2000);
 
@@ -131,7 +118,7 @@ describe('drips', () => {
   });
 
   test('a drop falls past the blobs that fingers hold', () => {
-    const driver = createEmptyDriver();
+    const driver = createEmptySceneDriver(simulation);
 
     [40, 280, 430, 580, 730, 840].forEach((y, id) => driver.press({ id, x: 230, y }));
     driver.advance(2000);

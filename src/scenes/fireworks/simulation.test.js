@@ -1,24 +1,21 @@
-import { createSceneDriver, FRAME_MS } from '../../../test/sceneDriver';
+import { createEmptySceneDriver, createSceneDriver, FRAME_MS } from '../../../test/sceneDriver';
 import { simulation } from './simulation.worklet';
 
 const TOUCH = { x: 120, y: 300 };
 
-function createRocketSky() {
+function createAmbientOnlyDriver() {
   return createSceneDriver({ ...simulation, populateState: undefined }, { group: 'playful' });
 }
 
-function pressEmptySky(options) {
-  const driver = createSceneDriver(
-    { ...simulation, populateState: undefined, spawnAmbient: undefined },
-    options,
-  );
+function createPressedDriver(options) {
+  const driver = createEmptySceneDriver(simulation, options);
   driver.press(TOUCH);
   return driver;
 }
 
 describe('a touch', () => {
   test('shows a spark under the finger in the next frame', () => {
-    const driver = pressEmptySky();
+    const driver = createPressedDriver();
 
     driver.advance(FRAME_MS);
 
@@ -28,7 +25,7 @@ describe('a touch', () => {
   });
 
   test('plays a ring, a star and a heart in turn', () => {
-    const driver = pressEmptySky();
+    const driver = createPressedDriver();
 
     for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
       driver.advance(4000);
@@ -39,7 +36,7 @@ describe('a touch', () => {
   });
 
   test('makes the moon laugh', () => {
-    const driver = pressEmptySky();
+    const driver = createPressedDriver();
 
     driver.advance(200);
 
@@ -50,7 +47,7 @@ describe('a touch', () => {
     [180, 1],
     [200, 2],
   ])('that drags %s units has opened %s blooms', (distance, bloomCount) => {
-    const driver = pressEmptySky();
+    const driver = createPressedDriver();
 
     driver.move({ x: 120, y: 300 + distance });
 
@@ -63,7 +60,7 @@ describe('a touch', () => {
   ])(
     'that is held for 830 ms emits %s glitter sprites, with reduceMotion %s',
     (spriteCount, reduceMotion) => {
-      const driver = pressEmptySky({ reduceMotion });
+      const driver = createPressedDriver({ reduceMotion });
 
       driver.advance(830);
 
@@ -77,7 +74,7 @@ describe('a bloom', () => {
     { ageMs: 600, opacities: [1, 0] },
     { ageMs: 1800, opacities: [0, 1] },
   ])('shows its rays and its embers at $opacities after $ageMs ms', ({ ageMs, opacities }) => {
-    const driver = pressEmptySky();
+    const driver = createPressedDriver();
 
     driver.advance(ageMs);
 
@@ -86,7 +83,7 @@ describe('a bloom', () => {
   });
 
   test('droops faster as it ages', () => {
-    const driver = pressEmptySky();
+    const driver = createPressedDriver();
 
     const positionsY = [1000, 1000, 1000].map(durationMs => {
       driver.advance(durationMs);
@@ -97,7 +94,7 @@ describe('a bloom', () => {
   });
 
   test('is gone after 3.3 s', () => {
-    const driver = pressEmptySky();
+    const driver = createPressedDriver();
 
     driver.advance(3300);
 
@@ -107,7 +104,7 @@ describe('a bloom', () => {
   });
 
   test('fades out early when ten newer ones open', () => {
-    const driver = pressEmptySky();
+    const driver = createPressedDriver();
     driver.advance(300);
 
     for (let id = 0; id < 10; id++) {
@@ -121,7 +118,7 @@ describe('a bloom', () => {
 
 describe('a rocket', () => {
   test('climbs for 2.6 s and blooms at its target', () => {
-    const driver = createRocketSky();
+    const driver = createAmbientOnlyDriver();
     driver.advance(1550);
     const [{ targetX, targetY }] = driver.getActiveSprites('rockets');
 
@@ -133,7 +130,7 @@ describe('a rocket', () => {
   });
 
   test('bursts when it is touched', () => {
-    const driver = createRocketSky();
+    const driver = createAmbientOnlyDriver();
     driver.advance(2500);
     const [{ x, y }] = driver.getActiveSprites('rockets');
 
@@ -143,7 +140,7 @@ describe('a rocket', () => {
   });
 
   test('is not launched into a sky with four blooms', () => {
-    const driver = createRocketSky();
+    const driver = createAmbientOnlyDriver();
     [0, 1, 2, 3].forEach(id => driver.press({ ...TOUCH, id }));
 
     driver.advance(2000);

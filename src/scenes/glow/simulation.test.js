@@ -1,10 +1,6 @@
 import { createSceneDriver, FRAME_MS } from '../../../test/sceneDriver';
 import { simulation } from './simulation.worklet';
 
-function createDriver(options) {
-  return createSceneDriver(simulation, options);
-}
-
 function dragAcross(driver, y) {
   driver.press({ x: 20, y });
   driver.takeSounds();
@@ -16,15 +12,12 @@ function dragAcross(driver, y) {
 
 /** Returns `getValue()` after each 100 ms of `durationS`. */
 function sampleValues(driver, durationS, getValue) {
-  return Array.from({ length: 10 * durationS }, () => {
-    driver.advance(100, 50);
-    return getValue();
-  });
+  return driver.sample(10 * durationS, getValue, { intervalMs: 100, frameMs: 50 });
 }
 
 describe('lights', () => {
   test('a touch puts a light and a ring of sparkles under the finger', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
 
     driver.press({ x: 80, y: 700 });
 
@@ -35,7 +28,7 @@ describe('lights', () => {
   });
 
   test('a light swells under a resting finger', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
 
     driver.press({ x: 80, y: 700 });
     driver.advance(3000);
@@ -44,7 +37,7 @@ describe('lights', () => {
   });
 
   test('three fingers shimmer as a major chord', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
 
     [0, 1, 2].forEach(id => driver.press({ id, x: 80 + 90 * id, y: 700 }));
 
@@ -55,7 +48,7 @@ describe('lights', () => {
     [40, 'twinkleG6'],
     [800, 'twinkleG5'],
   ])('a drag at y %d plays %s', (y, expectedSound) => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
 
     dragAcross(driver, y);
 
@@ -68,7 +61,7 @@ describe('lights', () => {
   ])(
     'a drag across the screen sheds %d sparkles with reduceMotion %s',
     (expectedCount, reduceMotion) => {
-      const driver = createDriver({ reduceMotion });
+      const driver = createSceneDriver(simulation, { reduceMotion });
 
       dragAcross(driver, 700);
 
@@ -79,7 +72,7 @@ describe('lights', () => {
 
 describe('the firefly', () => {
   test.each([false, true])('always has a trail, with reduceMotion %s', reduceMotion => {
-    const driver = createDriver({ reduceMotion });
+    const driver = createSceneDriver(simulation, { reduceMotion });
 
     const tileCounts = sampleValues(
       driver,
@@ -94,7 +87,7 @@ describe('the firefly', () => {
     { width: 390, height: 692 },
     { width: 874, height: 607 },
   ])('stays 45 units inside a $width by $height scene', ({ width, height }) => {
-    const driver = createDriver({ width, height });
+    const driver = createSceneDriver(simulation, { width, height });
     const [firefly] = driver.state.sprites.firefly;
 
     const margins = sampleValues(driver, 180, () =>
@@ -105,7 +98,7 @@ describe('the firefly', () => {
   });
 
   test('is upside down halfway through the twirl that a touch starts', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
     const [firefly] = driver.state.sprites.firefly;
 
     driver.press({ x: firefly.x, y: firefly.y });
@@ -115,7 +108,7 @@ describe('the firefly', () => {
   });
 
   test('chimes when touched', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
     const [{ x, y }] = driver.state.sprites.firefly;
 
     driver.press({ x, y });
@@ -124,7 +117,7 @@ describe('the firefly', () => {
   });
 
   test('does not restart its twirl on a second touch', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
     const [firefly] = driver.state.sprites.firefly;
     driver.press({ x: firefly.x, y: firefly.y });
     driver.advance(500);

@@ -4,20 +4,11 @@ import { FRIEND_KINDS } from './turns.worklet';
 
 const SKY_POINT = { x: 80, y: 720 };
 
-function createDriver() {
-  return createSceneDriver(simulation);
-}
-
 /** Returns a driver after the bear's turn, with the bunny behind closed clouds. */
 function createHiddenDriver() {
-  const driver = createDriver();
+  const driver = createSceneDriver(simulation);
   driver.advance(6000);
   return driver;
-}
-
-function tapSky(driver) {
-  driver.press(SKY_POINT);
-  driver.release();
 }
 
 function getFriendKind({ state }) {
@@ -35,23 +26,20 @@ function isBearInAir({ state }) {
 
 /** Returns the result of `getValue` in each frame of `durationMs`, without consecutive repeats. */
 function recordChanges(driver, durationMs, getValue) {
-  const values = Array.from({ length: Math.round(durationMs / FRAME_MS) }, () => {
-    driver.advance(FRAME_MS);
-    return getValue(driver);
-  });
+  const values = driver.sample(Math.round(durationMs / FRAME_MS), () => getValue(driver));
   return values.filter((value, index) => value !== values[index - 1]);
 }
 
 function recordChangesUnderTaps(driver, durationMs, getValue) {
   return recordChanges(driver, durationMs, () => {
-    tapSky(driver);
+    driver.tap(SKY_POINT);
     return getValue(driver);
   });
 }
 
 describe('without a touch', () => {
   test('three friends take turns', () => {
-    expect(recordChanges(createDriver(), 30_000, getFriendKind)).toEqual([
+    expect(recordChanges(createSceneDriver(simulation), 30_000, getFriendKind)).toEqual([
       'bear',
       'bunny',
       'panda',
@@ -62,13 +50,17 @@ describe('without a touch', () => {
   test('the clouds close and part again', () => {
     const areApart = driver => getCloudDistance(driver) > 250;
 
-    expect(recordChanges(createDriver(), 10_000, areApart)).toEqual([true, false, true]);
+    expect(recordChanges(createSceneDriver(simulation), 10_000, areApart)).toEqual([
+      true,
+      false,
+      true,
+    ]);
   });
 
   test('a friend waves', () => {
     const isArmOut = ({ state }) => state.sprites.rightArms[0].rotation > 1;
 
-    expect(recordChanges(createDriver(), 2000, isArmOut)).toEqual([
+    expect(recordChanges(createSceneDriver(simulation), 2000, isArmOut)).toEqual([
       false,
       true,
       false,
@@ -80,14 +72,18 @@ describe('without a touch', () => {
   test('a friend blinks', () => {
     const areEyesOpen = ({ state }) => state.sprites.openEyes[0].scaleY > 0.5;
 
-    expect(recordChanges(createDriver(), 3200, areEyesOpen)).toEqual([true, false, true]);
+    expect(recordChanges(createSceneDriver(simulation), 3200, areEyesOpen)).toEqual([
+      true,
+      false,
+      true,
+    ]);
   });
 
   test('the next friend takes over only when it is small enough to be out of sight', () => {
     const getBunnyScale = driver =>
       getFriendKind(driver) === 'bunny' && driver.state.sprites.friends[1].scaleY;
 
-    const [, firstScale] = recordChanges(createDriver(), 6000, getBunnyScale);
+    const [, firstScale] = recordChanges(createSceneDriver(simulation), 6000, getBunnyScale);
 
     expect(firstScale).toBeLessThan(0.4);
   });
@@ -97,7 +93,7 @@ describe('a touch while the friend is hidden', () => {
   test('parts the clouds within 0.5 s', () => {
     const driver = createHiddenDriver();
 
-    tapSky(driver);
+    driver.tap(SKY_POINT);
     driver.advance(500);
 
     expect(getCloudDistance(driver)).toBeGreaterThan(300);
@@ -106,7 +102,7 @@ describe('a touch while the friend is hidden', () => {
   test("plays that friend's chime once", () => {
     const driver = createHiddenDriver();
 
-    tapSky(driver);
+    driver.tap(SKY_POINT);
 
     expect(recordChanges(driver, 1000, driver.takeSounds).flat()).toEqual(['bunnyChime']);
   });
@@ -114,27 +110,27 @@ describe('a touch while the friend is hidden', () => {
 
 describe('a touch while the friend is showing', () => {
   test('bounces the friend once', () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
 
-    tapSky(driver);
+    driver.tap(SKY_POINT);
 
     expect(recordChanges(driver, 2000, isBearInAir)).toEqual([false, true, false]);
   });
 
   test("plays that friend's giggle", () => {
-    const driver = createDriver();
+    const driver = createSceneDriver(simulation);
 
-    tapSky(driver);
+    driver.tap(SKY_POINT);
 
     expect(driver.takeSounds()).toEqual(['bearGiggle']);
   });
 });
 
 test('a touch while a friend is hiding reveals the next without a pause', () => {
-  const driver = createDriver();
+  const driver = createSceneDriver(simulation);
   driver.advance(4300);
 
-  tapSky(driver);
+  driver.tap(SKY_POINT);
   driver.advance(1200);
 
   expect(driver.state.turn).toMatchObject({ friendIndex: 1, phase: 'showing' });
@@ -142,13 +138,13 @@ test('a touch while a friend is hiding reveals the next without a pause', () => 
 
 describe('a tap in every frame', () => {
   test('bounces the friend twice a second', () => {
-    const changes = recordChangesUnderTaps(createDriver(), 3000, isBearInAir);
+    const changes = recordChangesUnderTaps(createSceneDriver(simulation), 3000, isBearInAir);
 
     expect(changes.filter(Boolean)).toHaveLength(6);
   });
 
   test('still gives each friend a turn', () => {
-    expect(recordChangesUnderTaps(createDriver(), 25_000, getFriendKind)).toEqual([
+    expect(recordChangesUnderTaps(createSceneDriver(simulation), 25_000, getFriendKind)).toEqual([
       'bear',
       'bunny',
       'panda',
@@ -157,7 +153,7 @@ describe('a tap in every frame', () => {
 });
 
 test('a touch on the friend makes a star under the finger', () => {
-  const driver = createDriver();
+  const driver = createSceneDriver(simulation);
 
   driver.press({ x: 195, y: 380 });
 
@@ -165,15 +161,15 @@ test('a touch on the friend makes a star under the finger', () => {
 });
 
 test('a touch on open sky makes a puff under the finger', () => {
-  const driver = createDriver();
+  const driver = createSceneDriver(simulation);
 
-  tapSky(driver);
+  driver.tap(SKY_POINT);
 
   expect(driver.getActiveSprites('puffs')).toMatchObject([{ startX: 80, startY: 720 }]);
 });
 
 test('a drag leaves stars', () => {
-  const driver = createDriver();
+  const driver = createSceneDriver(simulation);
   driver.press(SKY_POINT);
 
   driver.move({ x: 280, y: 720 });
@@ -182,7 +178,7 @@ test('a drag leaves stars', () => {
 });
 
 test('a touch on the sun swells it', () => {
-  const driver = createDriver();
+  const driver = createSceneDriver(simulation);
   const [sun] = driver.state.sprites.sun;
 
   driver.press({ x: sun.x, y: sun.y });

@@ -60,8 +60,7 @@ describe('pressing', () => {
   test('a tap shorter than a frame sinks its key', () => {
     const driver = createDriver();
 
-    driver.press(createTouch('A5'));
-    driver.release();
+    driver.tap(createTouch('A5'));
     driver.advance(100);
 
     expect(getDownNotes(driver)).toEqual(['A5']);
@@ -92,8 +91,7 @@ describe('pressing', () => {
     const driver = createDriver();
 
     const downNotes = Array.from({ length: 3 }, () => {
-      driver.press(createTouch('G5'));
-      driver.release();
+      driver.tap(createTouch('G5'));
       driver.advance(320);
       return getDownNotes(driver);
     });

@@ -7,7 +7,7 @@ const OPEN_WATER = { x: 200, y: 400 };
 const BEHIND_FISH = { x: 30, y: 219 };
 
 /** Returns a driver without the initial ripple. */
-function createStillPond(options) {
+function createAmbientOnlyDriver(options) {
   return createSceneDriver({ ...simulation, populateState: null }, options);
 }
 
@@ -15,31 +15,26 @@ function getRings(driver) {
   return ['largeRings', 'mediumRings', 'smallRings'].flatMap(driver.getActiveSprites);
 }
 
-function tapAt(driver, { x, y }) {
-  driver.press({ x, y });
-  driver.release();
-}
-
 describe('rings', () => {
   test('a tap starts three rings under the finger', () => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
 
-    tapAt(driver, OPEN_WATER);
+    driver.tap(OPEN_WATER);
 
     expect(getRings(driver)).toMatchObject([OPEN_WATER, OPEN_WATER, OPEN_WATER]);
   });
 
   test('a tap starts one ring under reduce motion', () => {
-    const driver = createStillPond({ reduceMotion: true });
+    const driver = createAmbientOnlyDriver({ reduceMotion: true });
 
-    tapAt(driver, OPEN_WATER);
+    driver.tap(OPEN_WATER);
 
     expect(getRings(driver)).toHaveLength(1);
   });
 
   test('a ring has faded out when it reaches its full size', () => {
-    const driver = createStillPond();
-    tapAt(driver, OPEN_WATER);
+    const driver = createAmbientOnlyDriver();
+    driver.tap(OPEN_WATER);
 
     driver.advance(2380);
 
@@ -49,8 +44,26 @@ describe('rings', () => {
     });
   });
 
+  test.each([
+    [250, [1, 0.15]],
+    [1000, [1, 1]],
+  ])(
+    'two taps %i ms apart start wide rings of peak opacities %j',
+    (intervalMs, expectedOpacities) => {
+      const driver = createAmbientOnlyDriver();
+
+      driver.tap(OPEN_WATER);
+      driver.advance(intervalMs);
+      driver.tap(OPEN_WATER);
+
+      expect(driver.getActiveSprites('largeRings').map(ring => ring.peakOpacity)).toEqual(
+        expectedOpacities,
+      );
+    },
+  );
+
   test('a drag leaves rings along its path', () => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
     driver.press(OPEN_WATER);
 
     driver.move({ x: 350, y: 400 });
@@ -61,7 +74,7 @@ describe('rings', () => {
   });
 
   test('rings keep spreading from a finger that stays down', () => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
     driver.press(OPEN_WATER);
 
     driver.advance(5000);
@@ -70,7 +83,7 @@ describe('rings', () => {
   });
 
   test('a raindrop makes a ripple where it lands', () => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
     driver.advance(6500);
     const [{ x, landingY }] = driver.getActiveSprites('raindrops');
 
@@ -82,12 +95,9 @@ describe('rings', () => {
 
 describe('fish', () => {
   test('a tail sways to both sides', () => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
 
-    const rotations = Array.from({ length: 90 }, () => {
-      driver.advance(FRAME_MS);
-      return driver.state.sprites.fishTails[0].rotation;
-    });
+    const rotations = driver.sample(90, ({ fishTails }) => fishTails[0].rotation);
 
     expect([Math.min(...rotations), Math.max(...rotations)]).toEqual([
       expect.closeTo(-0.32),
@@ -96,7 +106,7 @@ describe('fish', () => {
   });
 
   test('a fish turns back at the edge', () => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
 
     driver.advance(10_000);
 
@@ -104,16 +114,16 @@ describe('fish', () => {
   });
 
   test('a fish turns toward a tap behind it', () => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
 
-    tapAt(driver, BEHIND_FISH);
+    driver.tap(BEHIND_FISH);
     driver.advance(700);
 
     expect(driver.state.sprites.fishSides[0].scaleX).toBe(-1);
   });
 
   test('a fish swims up to a finger that stays down', () => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
 
     driver.press(BEHIND_FISH);
     driver.advance(2500);
@@ -122,7 +132,7 @@ describe('fish', () => {
   });
 
   test('each fish swims to its nearest finger', () => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
 
     driver.press({ id: 0, x: 300, y: 100 });
     driver.press({ id: 1, x: 100, y: 750 });
@@ -131,25 +141,27 @@ describe('fish', () => {
   });
 
   test('a tapped fish faces the viewer', () => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
 
-    tapAt(driver, driver.state.sprites.fish[0]);
+    driver.tap(driver.state.sprites.fish[0]);
     driver.advance(1000);
 
     expect(driver.state.sprites.fishFaces[0]).toMatchObject({ x: 0, opacity: 1 });
   });
 
   test('a tablet, which has more fish, stays under 100 animated views', () => {
-    expect(createStillPond({ width: 874, height: 607 }).getPoses().length).toBeLessThan(100);
+    expect(createAmbientOnlyDriver({ width: 874, height: 607 }).getPoses().length).toBeLessThan(
+      100,
+    );
   });
 });
 
 describe('lily pads', () => {
   test('a tap pushes a nearby pad away', () => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
     const untouchedDriver = driver.clone();
 
-    tapAt(driver, { x: 150, y: 92 });
+    driver.tap({ x: 150, y: 92 });
     driver.advance(400);
     untouchedDriver.advance(400);
 
@@ -159,9 +171,9 @@ describe('lily pads', () => {
   });
 
   test('a tapped flower opens', () => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
 
-    tapAt(driver, driver.state.sprites.pads[0]);
+    driver.tap(driver.state.sprites.pads[0]);
     driver.advance(400);
 
     expect(driver.state.sprites.flowers[0].scaleX).toBeGreaterThan(1.5);
@@ -175,15 +187,15 @@ describe('sounds', () => {
     ['a fish', { x: 195, y: 219 }, 'fish'],
     ['a pad', { x: 52, y: 92 }, 'pad'],
   ])('a tap on %s has its own sound', (_target, point, soundName) => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
 
-    tapAt(driver, point);
+    driver.tap(point);
 
     expect(driver.takeSounds()).toEqual([soundName]);
   });
 
   test('a fast drag drips five times a second', () => {
-    const driver = createStillPond();
+    const driver = createAmbientOnlyDriver();
     driver.press(OPEN_WATER);
     driver.takeSounds();
 

@@ -15,21 +15,13 @@ function tapFirstShape(tapCount) {
   const driver = createDriver();
   for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
     driver.advance(1000);
-    driver.press(FIRST_SHAPE);
-    driver.release();
+    driver.tap(FIRST_SHAPE);
   }
   return driver;
 }
 
 function getPhases(driver) {
   return driver.state.sprites.shapes.map(shape => shape.phase);
-}
-
-function sampleFrames(driver, frameCount, getSample) {
-  return Array.from({ length: frameCount }, () => {
-    driver.advance(FRAME_MS);
-    return getSample(driver.state.sprites);
-  });
 }
 
 describe('a touch', () => {
@@ -52,7 +44,7 @@ describe('a touch', () => {
     expect(getPhases(driver)).toEqual(['circle', 'square', 'square']);
   });
 
-  test('on a butterfly that is unfolding makes it swell, and grows no square', () => {
+  test('on a butterfly that is unfolding makes it swell', () => {
     const driver = tapFirstShape(2);
     driver.advance(500);
 
@@ -60,6 +52,15 @@ describe('a touch', () => {
     driver.advance(100);
 
     expect(driver.state.sprites.butterflies[0].scaleX).toBeGreaterThan(1.1);
+  });
+
+  test('on a butterfly that is unfolding grows no square', () => {
+    const driver = tapFirstShape(2);
+    driver.advance(500);
+
+    driver.press(FIRST_SHAPE);
+    driver.advance(100);
+
     expect(getPhases(driver)).toEqual(['empty', 'square', 'square']);
   });
 
@@ -91,11 +92,7 @@ describe('a touch', () => {
 
 describe('a square', () => {
   test('morphs into a circle over 0.5 s', () => {
-    const roundnesses = sampleFrames(
-      tapFirstShape(1),
-      31,
-      ({ shapes }) => shapes[0].detail.roundness,
-    );
+    const roundnesses = tapFirstShape(1).sample(31, ({ shapes }) => shapes[0].detail.roundness);
 
     expect([roundnesses[0], roundnesses[5], roundnesses[30]]).toEqual([
       expect.closeTo(0.1),
@@ -105,7 +102,7 @@ describe('a square', () => {
   });
 
   test('keeps one detail object while it is not morphing', () => {
-    const details = sampleFrames(createDriver(), 120, ({ shapes }) => shapes[0].detail);
+    const details = createDriver().sample(120, ({ shapes }) => shapes[0].detail);
 
     expect(new Set(details).size).toBe(1);
   });
@@ -152,7 +149,7 @@ describe('a butterfly', () => {
     const driver = tapFirstShape(2);
     driver.advance(1600);
 
-    const wingScales = sampleFrames(driver, 36, ({ foreWings }) => foreWings[0].scaleX);
+    const wingScales = driver.sample(36, ({ foreWings }) => foreWings[0].scaleX);
 
     expect([Math.min(...wingScales), Math.max(...wingScales)]).toEqual([
       expect.closeTo(0.5, 1),
