@@ -24,7 +24,8 @@ const TWINKLE_SPACING = 110;
 /** Gives `pointer` a light: the brush that draws its trail. */
 export function spawnLight(state, pointer) {
   const light = assignBrush(state, pointer);
-  light.size = MOVING_LIGHT_SIZE;
+  const isReused = light.ageS > 0;
+  light.size = isReused ? light.size : MOVING_LIGHT_SIZE;
   spawnBurst(state, pointer);
   requestSound(state, `shimmer${SHIMMER_NOTES[light.colorIndex]}`);
 }

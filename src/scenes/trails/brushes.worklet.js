@@ -2,12 +2,18 @@
 
 import { approachTarget, getDistance, movePointToward } from '../engine/math.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
-import { createSprite, spawnSprite } from '../engine/sprites.worklet';
+import {
+  createSprite,
+  findReleasedSprite,
+  hasInactiveSprite,
+  spawnSprite,
+} from '../engine/sprites.worklet';
 import { endStroke, extendStroke, getFadeProgress, startStroke } from './trail.worklet';
 
 export const COLOR_COUNT = 6;
 
 const BRUSHES_PER_COLOR = 2;
+const REUSE_DISTANCE = 40;
 const FOLLOW_RATE = 48;
 const REST_DISTANCE = 0.1;
 const MIN_DRAG_SOUND_INTERVAL_S = 0.18;
@@ -68,18 +74,35 @@ export function handleTouchUp(state, pointer) {
   }
 }
 
-/** Gives `pointer` the next colour's brush, or that of the oldest touch if all are held. */
+function spawnNextBrush(state, point) {
+  const { brushes } = state.sprites;
+  const candidates = brushes.map(
+    (_, index) => brushes[(state.nextBrushIndex + index) % brushes.length],
+  );
+  const brush = spawnBrush(state, candidates, point);
+  state.nextBrushIndex = brush.index + 1;
+  return brush;
+}
+
+/** A full pool reuses a brush near `point` without its entry animation, so fast taps don't flash. */
+function reuseNearbyBrush(state, point) {
+  const { brushes } = state.sprites;
+  const brush = findReleasedSprite(brushes, point, REUSE_DISTANCE);
+  if (!brush || hasInactiveSprite(brushes)) {
+    return null;
+  }
+  const { ageS } = brush;
+  return Object.assign(spawnBrush(state, [brush], point), { ageS });
+}
+
+/** Gives `pointer` a brush. If all are held, the oldest touch loses its own. */
 export function assignBrush(state, pointer) {
   const { brushes } = state.sprites;
   if (brushes.every(brush => brush.isHeld)) {
     const oldestPointer = state.pointers.find(({ brushIndex }) => brushIndex !== null);
     handleTouchUp(state, oldestPointer);
   }
-  const candidates = brushes.map(
-    (_, index) => brushes[(state.nextBrushIndex + index) % brushes.length],
-  );
-  const brush = spawnBrush(state, candidates, pointer);
-  state.nextBrushIndex = brush.index + 1;
+  const brush = reuseNearbyBrush(state, pointer) ?? spawnNextBrush(state, pointer);
   pointer.brushIndex = brush.index;
   return brush;
 }

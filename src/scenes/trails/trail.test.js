@@ -282,11 +282,25 @@ describe.each(Object.entries(SIMULATIONS))('%s', (_screenKey, simulation) => {
     dragFinger(driver, 30, getLinePoint);
 
     for (let tapCount = 0; tapCount < 20; tapCount++) {
-      driver.press({ x: 200, y: 700 });
+      driver.press({ x: 50 + 70 * (tapCount % 5), y: 600 + 60 * Math.floor(tapCount / 5) });
       driver.advance(FRAME_MS);
     }
 
     expect(driver.getActiveSprites('tiles')).toHaveLength(3);
+  });
+
+  test('a tap on a brush of a full pool reuses it at its age', () => {
+    const driver = createDriver();
+    for (let tapCount = 0; tapCount < 12; tapCount++) {
+      driver.tap({ x: 200, y: 200 + 50 * tapCount });
+    }
+    driver.advance(500);
+
+    driver.press({ x: 200, y: 350 });
+
+    expect(driver.getActiveSprites('brushes').filter(brush => brush.isHeld)).toMatchObject([
+      { index: 3, ageS: expect.closeTo(0.5) },
+    ]);
   });
 
   test('a finger draws while twelve others rest on the screen', () => {
