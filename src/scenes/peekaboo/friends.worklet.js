@@ -15,7 +15,7 @@ const HIDDEN_SCALE = 0.38;
 const PEEK = { startS: 0.4, endS: 2.1, rise: 0.59 };
 const COVER_EYES_DURATION_S = 0.55;
 const CHEER_DURATION_S = 0.6;
-const BOUNCE_HEIGHT = 34;
+const BOUNCE_HEIGHT = 26;
 /** In radians, outward from straight up. */
 const ARM_ANGLES = { covering: -0.24, waving: 0.88, cheering: 0.76, resting: 2.72 };
 const ARM_SPRING = { frequencyHz: 1.8, dampingRatio: 0.8 };

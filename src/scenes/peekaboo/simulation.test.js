@@ -168,6 +168,14 @@ test('a touch on open sky makes a puff under the finger', () => {
   expect(driver.getActiveSprites('puffs')).toMatchObject([{ startX: 80, startY: 720 }]);
 });
 
+test('a fifth simultaneous touch on open sky makes a star instead of a puff', () => {
+  const driver = createSceneDriver(simulation);
+
+  [0, 1, 2, 3, 4].forEach(id => driver.press({ id, ...SKY_POINT }));
+
+  expect(['puffs', 'stars'].map(name => driver.getActiveSprites(name).length)).toEqual([4, 1]);
+});
+
 test('a drag leaves stars', () => {
   const driver = createSceneDriver(simulation);
   driver.press(SKY_POINT);

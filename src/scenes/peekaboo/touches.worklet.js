@@ -9,6 +9,8 @@ import { touchFriend } from './turns.worklet';
 /** The colours of the pool `puffs` repeat with this period. */
 export const PUFF_COLOR_COUNT = 5;
 
+/** Further taps get the smaller stars, so that ten fast fingers flash no large area. */
+const MAX_PUFF_COUNT = 4;
 const STAR_SPACING = 48;
 
 function spawnPuff(state, point) {
@@ -30,7 +32,9 @@ export function handleTouchDown(state, pointer) {
     touchSun(state);
   }
   // A puff would cover a character's face.
-  if (isOnSun(state, pointer) || isOnFriend(state, pointer)) {
+  const isOnCharacter = isOnSun(state, pointer) || isOnFriend(state, pointer);
+  const puffCount = state.sprites.puffs.filter(puff => puff.isActive).length;
+  if (isOnCharacter || puffCount >= MAX_PUFF_COUNT) {
     spawnStar(state, pointer);
   } else {
     spawnPuff(state, pointer);
