@@ -23,6 +23,8 @@ export function assignLight(state, pointer) {
     findReleasedSprite(lights, pointer, REUSE_DISTANCE) ??
     spawnSprite(lights, { x: pointer.x, y: pointer.y, fade: 0 });
   light.isHeld = true;
+  // A tap can end before the light has recovered.
+  light.recoveryEndS = state.timeS + RECOVERY_DURATION_S;
   pointer.lightIndex = lights.indexOf(light);
   moveLight(state, pointer);
 }
@@ -31,8 +33,8 @@ export function releaseLight(state, pointer) {
   state.sprites.lights[pointer.lightIndex].isHeld = false;
 }
 
-export function stepLight(_state, light, deltaS) {
-  if (light.isHeld) {
+export function stepLight(state, light, deltaS) {
+  if (light.isHeld || state.timeS < light.recoveryEndS) {
     light.fade = Math.max(light.fade - deltaS / RECOVERY_DURATION_S, 0);
   } else {
     light.fade += deltaS / FADE_DURATION_S;
