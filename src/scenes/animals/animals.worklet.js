@@ -3,6 +3,7 @@
 import { moveValueToward } from '../engine/math.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
 import { createSprite } from '../engine/sprites.worklet';
+import { tryStartCooldown } from '../shared/cooldowns.worklet';
 import { stepExpressiveEyes } from '../shared/expressiveEyes.worklet';
 import { spawnFloater } from '../shared/floaters.worklet';
 import { stepGaze } from '../shared/gaze.worklet';
@@ -19,6 +20,7 @@ const WAVE_DURATION_S = 1;
 const INITIAL_CALL_START_S = -10;
 const SILHOUETTE = { halfWidth: 80, height: 205 };
 const HOP_VELOCITY = 19;
+const HOP_COOLDOWN_S = 0.7;
 const HOP_SPRING = { frequencyHz: 1.85, dampingRatio: 0.3 };
 const EAR_SPRING = { frequencyHz: 2.9, dampingRatio: 0.33 };
 const EAR_FLICK_VELOCITY = 20;
@@ -41,6 +43,7 @@ export function createAnimals(state) {
       callStartS: INITIAL_CALL_START_S,
       excitementEndS: 0,
       waveEndS: 0,
+      cooldownEndS: 0,
       hop: createSpring(0, HOP_SPRING),
       earLift: createSpring(0, EAR_SPRING),
       excitement: createSpring(0, ARM_SPRING),
@@ -62,8 +65,9 @@ function spawnTreat(state, animal, { x, y }) {
 
 export function touchAnimal(state, animal, point) {
   spawnTreat(state, animal, point);
-  // The push weakens with height, so fast taps keep the animal within its quadrant.
-  animal.hop.velocity = HOP_VELOCITY * (1 - Math.max(animal.hop.value, 0));
+  if (tryStartCooldown(state, animal, HOP_COOLDOWN_S)) {
+    animal.hop.velocity = HOP_VELOCITY;
+  }
   animal.excitementEndS = state.timeS + EXCITEMENT_DURATION_S;
   if (state.unscaledTimeS - animal.callStartS >= MIN_CALL_INTERVAL_S) {
     animal.callStartS = state.unscaledTimeS;

@@ -20,7 +20,7 @@ function poseBody({ sprites }, animal, species) {
 function poseLimbs({ timeS, sprites }, animal, species) {
   const { index } = animal;
   const excitement = animal.excitement.value;
-  const flutter = Math.sin(13 * timeS);
+  const flutter = Math.sin(9 * timeS);
   const raisedArmAngle = 1.2 + 0.26 * flutter;
   sprites.leftArms[index].rotation = raisedArmAngle * Math.max(excitement, animal.wave.value);
   sprites.rightArms[index].rotation = -raisedArmAngle * excitement;

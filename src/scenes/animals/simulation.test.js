@@ -122,6 +122,19 @@ describe('a touch', () => {
     expect(Math.max(...heights)).toBeLessThan(40);
   });
 
+  test('in every frame makes an animal hop three times in 2 s', () => {
+    const driver = createDriver();
+
+    const airborneFrames = driver.sample(120, ({ animals: [, dog] }) => {
+      driver.press(DOG.touch);
+      return dog.groundY - dog.y > 15;
+    });
+
+    expect(
+      airborneFrames.filter((isAirborne, index) => isAirborne && !airborneFrames[index - 1]),
+    ).toHaveLength(3);
+  });
+
   test('keeps its animal smiling while it is held', () => {
     const driver = createDriver();
 

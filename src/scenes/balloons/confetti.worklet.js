@@ -1,23 +1,21 @@
 'worklet';
 
-import { clamp, easeInOut, FULL_TURN, lerp } from '../engine/math.worklet';
+import { easeInOut, FULL_TURN, lerp } from '../engine/math.worklet';
 import { getParticleCount } from '../engine/motion.worklet';
 import { getRandom } from '../engine/random.worklet';
 import { spawnSprite } from '../engine/sprites.worklet';
 
 const MAX_ROW_COUNT = 7;
-const MIN_ROW_COUNT = 2;
 const LIFETIME_S = 2.2;
 const FADE_DURATION_S = 0.5;
 const SPREAD_RATE = 9;
 const FALL_ACCELERATION_RATE = 2.5;
 const LIFT = 30;
 
-// A pop takes at most a third of the free sprites, so fast pops rarely recycle visible confetti.
+// A pop takes at most a third of the free sprites, so fast pops never recycle visible confetti.
 function getRowCount(state) {
   const freeCount = state.sprites.confetti.filter(row => !row.isActive).length;
-  const rowCount = clamp(Math.floor(freeCount / 3), MIN_ROW_COUNT, MAX_ROW_COUNT);
-  return getParticleCount(state.motion, rowCount);
+  return Math.min(Math.floor(freeCount / 3), getParticleCount(state.motion, MAX_ROW_COUNT));
 }
 
 /** Throws confetti out of a balloon. Each sprite is a row of pieces along its own x axis. */

@@ -44,7 +44,7 @@ function createState(state) {
       strings: createPool(BALLOON_POOL_SIZE),
       balloons: createIndexedPool(BALLOON_POOL_SIZE),
       ...createReactiveFacePools(BALLOON_POOL_SIZE),
-      confetti: createPool(40),
+      confetti: createPool(22),
     },
   };
 }

@@ -3,6 +3,7 @@
 import { clamp, easeInOut, lerp } from '../engine/math.worklet';
 import { requestSound } from '../engine/soundRequests.worklet';
 import { createSprite, setScale } from '../engine/sprites.worklet';
+import { tryStartCooldown } from '../shared/cooldowns.worklet';
 import { stepExpressiveEyes } from '../shared/expressiveEyes.worklet';
 import { stepGaze } from '../shared/gaze.worklet';
 import { createSpring, stepSpring } from '../shared/springs.worklet';
@@ -16,8 +17,10 @@ const DEPTH_SPRING = { frequencyHz: 4.5, dampingRatio: 0.42 };
 const VOICE_SPRING = { frequencyHz: 4.5, dampingRatio: 0.7 };
 const ACCENT_SPRING = { frequencyHz: 2.9, dampingRatio: 0.38 };
 const ACCENT_VELOCITY = 30;
+const ACCENT_COOLDOWN_S = 0.45;
 const OPEN_MOUTH_THRESHOLD = 0.25;
-const RING_PERIOD_S = 0.9;
+/** Three rings in this period pass a point less than three times a second, so they do not flash. */
+const RING_PERIOD_S = 1.3;
 
 export function createKeys(state) {
   const { capWidth, capHeight, faceScale } = getKeyboardLayout(state);
@@ -32,6 +35,7 @@ export function createKeys(state) {
       gazeRangeX: 0.06 * capWidth,
       gazeRangeY: 0.06 * capHeight,
       pointerCount: 0,
+      cooldownEndS: 0,
       strikeTimeS: -NOTE_DURATION_S,
       depth: createSpring(0, DEPTH_SPRING),
       voice: createSpring(0, VOICE_SPRING),
@@ -42,7 +46,9 @@ export function createKeys(state) {
 
 export function strikeKey(state, key) {
   key.strikeTimeS = state.unscaledTimeS;
-  key.accent.velocity = ACCENT_VELOCITY * (1 - key.accent.value);
+  if (tryStartCooldown(state, key, ACCENT_COOLDOWN_S)) {
+    key.accent.velocity = ACCENT_VELOCITY;
+  }
   requestSound(state, KEY_NOTES[key.index]);
 }
 

@@ -35,10 +35,20 @@ test.each([
     const driver = createSceneDriver(simulation, { reduceMotion });
 
     for (let id = 0; id < 10; id++) {
-      driver.press({ id, x: 200, y: 400 });
+      driver.press({ id, x: 200, y: 200 + 50 * id });
     }
     driver.advance(700);
 
     expect(driver.getActiveSprites('floaters')).toHaveLength(expectedCount);
   },
 );
+
+test('taps on one point stop spawning once a quarter of the pool is active', () => {
+  const driver = createSceneDriver(simulation);
+
+  for (let tapCount = 0; tapCount < 10; tapCount++) {
+    driver.tap({ x: 200, y: 400 });
+  }
+
+  expect(driver.getActiveSprites('floaters')).toHaveLength(3);
+});

@@ -13,8 +13,33 @@ const EDGE_MARGIN = 70;
 /** Beyond this share of a pool, the oldest fade early, so that they are gone before their reuse. */
 const MAX_POOL_SHARE = 0.6;
 
-/** Spawns a sprite of `pool` that springs up at `x` and `y`, floats upward and fades. */
+const BUSY_POOL_SHARE = 0.25;
+const MIN_REPEAT_INTERVAL_S = 0.7;
+const MIN_REPEAT_DISTANCE = 30;
+
+/** Returns a recent floater that started near `point`, if `pool` is busy. */
+function findRepeatedFloater(pool, point) {
+  const floaters = pool.filter(floater => floater.isActive);
+  if (floaters.length < BUSY_POOL_SHARE * pool.length) {
+    return undefined;
+  }
+  return floaters.find(
+    ({ ageS, startX, startY }) =>
+      ageS < MIN_REPEAT_INTERVAL_S &&
+      Math.hypot(startX - point.x, startY - point.y) < MIN_REPEAT_DISTANCE,
+  );
+}
+
+/**
+ * Spawns a sprite of `pool` that springs up at `x` and `y`, floats upward and fades. Fast taps on
+ * one point move a recent floater instead, because a stream of them would flash.
+ */
 export function spawnFloater(state, pool, { x, y }) {
+  const repeatedFloater = findRepeatedFloater(pool, { x, y });
+  if (repeatedFloater) {
+    Object.assign(repeatedFloater, { startX: x, startY: y });
+    return;
+  }
   for (const floater of pool) {
     if (floater.isActive) {
       floater.spawnsUntilFade -= 1;
