@@ -1,6 +1,6 @@
 'worklet';
 
-import { easeInOut, lerp } from '../engine/math.worklet';
+import { easeInOut, getDistance, lerp } from '../engine/math.worklet';
 import { getRandom } from '../engine/random.worklet';
 import { findSurplusSprite } from '../engine/sprites.worklet';
 import { spawnLeastRecentSprite } from '../shared/indexedPool.worklet';
@@ -8,6 +8,7 @@ import { getAreaScale } from '../shared/layout.worklet';
 
 const BLOOM_KINDS = ['ring', 'star', 'heart'];
 const MAX_LIVE_COUNT = 10;
+const MIN_REPEAT_DISTANCE = 40;
 const LIFETIME_S = 3.2;
 const FADE_OUT_DURATION_S = 1.2;
 const SURPLUS_FADE_DURATION_S = 0.35;
@@ -19,6 +20,17 @@ const GRAVITY = 24;
 
 export function getBloomKind(index) {
   return BLOOM_KINDS[index % BLOOM_KINDS.length];
+}
+
+/** Returns the bloom that is opening at `point` of a full sky, where another would flash. */
+export function findRepeatedBloom(state, point) {
+  const blooms = state.sprites.blooms.filter(bloom => bloom.isActive);
+  if (blooms.length < MAX_LIVE_COUNT) {
+    return undefined;
+  }
+  return blooms.find(
+    bloom => bloom.ageS < DROOP_START_S && getDistance(bloom, point) < MIN_REPEAT_DISTANCE,
+  );
 }
 
 /** Spawns a bloom around `fields.x` and `fields.startY`. Successive blooms vary in kind. */

@@ -108,7 +108,7 @@ describe('a bloom', () => {
     driver.advance(300);
 
     for (let id = 0; id < 10; id++) {
-      driver.press({ id, x: 300, y: 500 });
+      driver.press({ id, x: 300, y: 200 + 50 * id });
     }
     driver.advance(200);
 

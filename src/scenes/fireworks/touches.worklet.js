@@ -2,7 +2,7 @@
 
 import { requestSound } from '../engine/soundRequests.worklet';
 import { spawnAlongDrag, startDrag } from '../shared/drags.worklet';
-import { getBloomKind, spawnBloom } from './blooms.worklet';
+import { findRepeatedBloom, getBloomKind, spawnBloom } from './blooms.worklet';
 import { startMoonReaction } from './moon.worklet';
 import { burstRocketsNear } from './rockets.worklet';
 import { spawnGlitter, spawnSpark } from './sparks.worklet';
@@ -11,7 +11,8 @@ const DRAG_BLOOM_SPACING = 190;
 const GLITTER_INTERVAL_S = 0.04;
 
 function spawnFirework(state, point) {
-  const bloom = spawnBloom(state, { x: point.x, startY: point.y });
+  const bloom =
+    findRepeatedBloom(state, point) ?? spawnBloom(state, { x: point.x, startY: point.y });
   spawnSpark(state, point);
   startMoonReaction(state, point);
   requestSound(state, getBloomKind(bloom.index));

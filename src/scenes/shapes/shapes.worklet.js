@@ -28,6 +28,7 @@ export function createShapes(state) {
       restPoint,
       phase: 'square',
       ageS: SETTLED_AGE_S,
+      cooldownEndS: 0,
       growthStartS: -SETTLED_AGE_S,
       offsetX: createSpring(0, OFFSET_SPRING),
       offsetY: createSpring(0, OFFSET_SPRING),

@@ -1,6 +1,7 @@
 'worklet';
 
 import { requestSound } from '../engine/soundRequests.worklet';
+import { tryStartCooldown } from '../shared/cooldowns.worklet';
 import { startReaction } from '../shared/reactiveFace.worklet';
 import { swellButterfliesNear } from './butterflies.worklet';
 import { spinOrnamentsNear } from './ornaments.worklet';
@@ -10,6 +11,7 @@ import { spawnStarRing } from './sparkles.worklet';
 /** A shape's three steps play three consecutive notes, from the note at the shape's index. */
 export const STEP_NOTES = ['G4', 'C5', 'E5', 'G5', 'C6'];
 
+const NUDGE_COOLDOWN_S = 0.9;
 const NOTE_OFFSETS = { square: 0, circle: 1, empty: 2 };
 // The fingers of one hand advance a shape by only one step. The longer pause lets a butterfly
 // leave before the next square grows, so that fast taps can't make the area flash.
@@ -26,7 +28,9 @@ export function handleTouchDown(state, pointer) {
   spinOrnamentsNear(state, pointer);
   swellButterfliesNear(state, pointer);
   startReaction(state, shape, pointer);
-  nudgeShape(shape, pointer);
+  if (tryStartCooldown(state, shape, NUDGE_COOLDOWN_S)) {
+    nudgeShape(shape, pointer);
+  }
   if (shape.ageS >= MIN_PHASE_DURATIONS_S[shape.phase]) {
     advanceShape(state, shape);
     if (shape.phase === 'empty') {
