@@ -35,6 +35,16 @@ describe('a touch', () => {
     expect(driver.takeSounds()).toEqual(['ring', 'star', 'heart']);
   });
 
+  test('on an opening bloom adds none once ten are active', () => {
+    const driver = createPressedDriver();
+
+    for (let tapCount = 0; tapCount < 15; tapCount++) {
+      driver.tap(TOUCH);
+    }
+
+    expect(driver.getActiveSprites('blooms')).toHaveLength(10);
+  });
+
   test('makes the moon laugh', () => {
     const driver = createPressedDriver();
 
