@@ -13,7 +13,7 @@ const OTHER_SCENE_SIZES = [
   { width: 874, height: 607 },
 ];
 
-/** The engine's longest step: the hardest on an integrator, and the cheapest per simulated second. */
+/** The engine's longest step: the hardest on an integrator, and the cheapest to simulate. */
 const SLOW_FRAME_MS = 50;
 
 /** Sends 60 random touch events a second, and returns the names of the requested sounds. */

@@ -48,6 +48,7 @@ export function spawnBalloon(state, fields) {
   const balloon = spawnLeastRecentSprite(state.sprites.balloons, {
     phase: 'intact',
     riseSpeed,
+    cooldownEndS: 0,
     velocityX: 0,
     velocityY: -riseSpeed,
     swayPhase: getRandom(state, 0, FULL_TURN),

@@ -32,7 +32,7 @@ export function spawnConfetti(state, { x, y, size }) {
       spreadY: distance * Math.sin(angle) - LIFT,
       startRotation: angle + getRandom(state, 0.8, 2.3),
       spinRate: getRandom(state, -0.9, 0.9),
-      flipRate: getRandom(state, 6, 12),
+      flipRate: getRandom(state, 4, 8),
       fallSpeed: getRandom(state, 90, 150),
     });
   }

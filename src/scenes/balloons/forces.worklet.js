@@ -1,6 +1,7 @@
 'worklet';
 
 import { approachTarget, clamp, getDistance } from '../engine/math.worklet';
+import { tryStartCooldown } from '../shared/cooldowns.worklet';
 import { startReaction } from '../shared/reactiveFace.worklet';
 import { BALLOON_ART_RADIUS, getIntactBalloons } from './balloons.worklet';
 
@@ -8,6 +9,7 @@ import { BALLOON_ART_RADIUS, getIntactBalloons } from './balloons.worklet';
 const STIFFNESS = 6;
 const EDGE_RETURN_RATE = 6;
 const GUST_RADIUS = 300;
+const GUST_COOLDOWN_S = 1.2;
 const GUST_SPEED = 160;
 const GUST_SQUASH_SPEED = 3;
 
@@ -42,7 +44,7 @@ export function separateBalloons(state, deltaS) {
 export function applyGust(state, point) {
   for (const balloon of getIntactBalloons(state)) {
     const strength = 1 - getDistance(balloon, point) / GUST_RADIUS;
-    if (strength > 0) {
+    if (strength > 0 && tryStartCooldown(state, balloon, GUST_COOLDOWN_S)) {
       pushAway(balloon, point, GUST_SPEED * strength);
       balloon.squash.velocity = -GUST_SQUASH_SPEED * strength;
       startReaction(state, balloon, point);

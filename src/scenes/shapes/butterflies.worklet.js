@@ -24,7 +24,8 @@ const HEAD_SHRINK_DURATION_S = 0.4;
 const TAKEOFF_DELAY_S = 0.35;
 const TAKEOFF_DURATION_S = 0.9;
 const FLIGHT_SPEED = 175;
-const FLAP_RATE = 11;
+/** In radians per second. A wing's markings pass a point twice a flap, so faster would flash. */
+const FLAP_RATE = 8;
 const TRAIL_SPACING = 30;
 const TAIL_OFFSET = 54;
 const TOUCH_RADIUS = 110;

@@ -2,13 +2,26 @@
 
 import { easeInOut, easeOut, FULL_TURN, lerp } from '../engine/math.worklet';
 import { getRandom } from '../engine/random.worklet';
-import { hasInactiveSprite, setScale, spawnSprite } from '../engine/sprites.worklet';
+import {
+  findReleasedSprite,
+  hasInactiveSprite,
+  setScale,
+  spawnSprite,
+} from '../engine/sprites.worklet';
 
 const STAR_RING_LIFETIME_S = 0.7;
+const REUSE_DISTANCE = 30;
 const TRAIL_DOT_LIFETIME_S = 1.7;
 
+/** A full pool moves a ring that is nearby instead, so that fast taps don't flash. */
 export function spawnStarRing(state, { x, y }) {
-  spawnSprite(state.sprites.starRings, { x, y, rotation: getRandom(state, 0, FULL_TURN) });
+  const { starRings } = state.sprites;
+  const nearbyRing = findReleasedSprite(starRings, { x, y }, REUSE_DISTANCE);
+  if (nearbyRing && !hasInactiveSprite(starRings)) {
+    Object.assign(nearbyRing, { x, y });
+  } else {
+    spawnSprite(starRings, { x, y, rotation: getRandom(state, 0, FULL_TURN) });
+  }
 }
 
 export function stepStarRing(_state, ring, deltaS) {

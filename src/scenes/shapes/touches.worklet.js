@@ -13,9 +13,8 @@ export const STEP_NOTES = ['G4', 'C5', 'E5', 'G5', 'C6'];
 
 const NUDGE_COOLDOWN_S = 0.9;
 const NOTE_OFFSETS = { square: 0, circle: 1, empty: 2 };
-// The fingers of one hand advance a shape by only one step. The longer pause lets a butterfly
-// leave before the next square grows, so that fast taps can't make the area flash.
-const MIN_PHASE_DURATIONS_S = { square: 0.12, circle: 0.12, empty: 0.9 };
+// Each step's animation ends before the next starts, so that fast taps can't make the area flash.
+const MIN_PHASE_DURATIONS_S = { square: 0.7, circle: 0.5, empty: 0.9 };
 
 function startButterflyReactions(state, shape) {
   requestSound(state, 'flutter');

@@ -6,7 +6,7 @@ export function startDrag(pointer) {
   pointer.dragPoint = { x: pointer.x, y: pointer.y };
 }
 
-/** Calls `visitPoint(state, point)` once per `spacing` units that `pointer` moves after `startDrag`. */
+/** Calls `visitPoint(state, point)` once per `spacing` units that `pointer` has moved. */
 export function traverseDrag(state, pointer, spacing, visitPoint) {
   const point = pointer.dragPoint;
   for (let distance = getDistance(point, pointer); distance >= spacing; distance -= spacing) {

@@ -84,7 +84,7 @@ function spawnNextBrush(state, point) {
   return brush;
 }
 
-/** A full pool reuses a brush near `point` without its entry animation, so fast taps don't flash. */
+/** A full pool reuses a brush near `point` at its current age, so fast taps don't flash. */
 function reuseNearbyBrush(state, point) {
   const { brushes } = state.sprites;
   const brush = findReleasedSprite(brushes, point, REUSE_DISTANCE);
