@@ -40,9 +40,13 @@ export function createAudioPlayer({ audio, lifecycle }) {
   });
 
   const startOutput = ignoreErrors(() => {
-    unsubscribeFunctions.push(lifecycle.subscribeToFocus(setAudible));
+    let hasFocus = true;
     unsubscribeFunctions.push(
-      audio.subscribeToInterruptions(isInterrupted => setAudible(!isInterrupted)),
+      lifecycle.subscribeToFocus(isFocused => {
+        hasFocus = isFocused;
+        return setAudible(isFocused);
+      }),
+      audio.subscribeToInterruptions(isInterrupted => setAudible(hasFocus && !isInterrupted)),
     );
     return setAudible(true);
   });

@@ -109,6 +109,17 @@ describe.each([
   });
 });
 
+test('an interruption that ends without focus leaves the context suspended', async () => {
+  const { context, phone } = await openTestChannel();
+  phone.setInterrupted(true);
+  phone.setFocused(false);
+
+  phone.setInterrupted(false);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(context.state).toBe('suspended');
+});
+
 test('a closed channel starts no voice', async () => {
   const { channel, context } = await openTestChannel();
 
