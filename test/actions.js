@@ -15,6 +15,15 @@ export function pressButton(name) {
   return pressRole('button', name);
 }
 
+/** Delivers both presses before React renders the result of the first. */
+export async function doublePressButton(name) {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export async function pressDigits(digits) {
   for (const digit of digits) {
     await pressButton(digit);
@@ -38,6 +47,12 @@ export function pickDateTime(label, date) {
 /** Runs the timers and animation frames of the next `durationMs`. */
 export function advanceTime(durationMs) {
   return act(async () => jest.advanceTimersByTime(durationMs));
+}
+
+/** Waits until a confirmation sheet enables its button `name`, then presses it. */
+export async function confirmSheet(name) {
+  await advanceTime(500);
+  await pressButton(name);
 }
 
 /** Moves the clock by `durationMs` while the app is in the background, where no timer runs. */

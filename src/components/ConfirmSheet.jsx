@@ -1,10 +1,14 @@
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconBadge } from './IconBadge';
 import { SaveFailedText } from './SaveFailedText';
 import { Sheet } from './Sheet';
+
+// The red button can appear under the second tap of a double tap that opened the sheet.
+const CONFIRM_DELAY_MS = 500;
 
 /** Asks before a destructive action. `children` go between `message` and the buttons. */
 export function ConfirmSheet({
@@ -18,6 +22,13 @@ export function ConfirmSheet({
   children,
 }) {
   const { t } = useTranslation();
+  const [canConfirm, setCanConfirm] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setCanConfirm(true), CONFIRM_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   return (
     <Sheet
       title={title}
@@ -26,7 +37,12 @@ export function ConfirmSheet({
       footer={
         <>
           {hasSaveFailed && <SaveFailedText />}
-          <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
+          <Button
+            variant="danger"
+            label={confirmLabel}
+            disabled={!canConfirm}
+            onPress={onConfirm}
+          />
           <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
         </>
       }

@@ -1,4 +1,4 @@
-import { createSelector, nanoid } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { sortMilestones } from '../domain/milestones';
 import { saveRecord } from './persistence';
 import { selectMilestones } from './recordsSlice';
@@ -13,8 +13,8 @@ function selectOtherMilestones(state, milestoneId) {
   return selectMilestones(state).filter(({ id }) => id !== milestoneId);
 }
 
-/** Updates the milestone `id`, or creates one if `id` is undefined. Returns whether it saved. */
-export function saveMilestone({ id = nanoid(), title, date, note }) {
+/** Adds or replaces the milestone `id`. Returns whether it saved. */
+export function saveMilestone({ id, title, date, note }) {
   return (dispatch, getState) => {
     const createdAt = selectMilestoneById(getState(), id)?.createdAt ?? Date.now();
     const milestone = { id, title: title.trim(), date, note: note.trim() || null, createdAt };

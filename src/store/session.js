@@ -6,6 +6,7 @@ import {
   endUnlockedSession,
   getRemainingMs,
 } from '../domain/session';
+import { selectAppPhase } from './appPhase';
 import { sessionUnlocked } from './launchSlice';
 import { saveLockRecord, saveRecord } from './persistence';
 import { selectActiveSession, selectSessions } from './recordsSlice';
@@ -31,9 +32,12 @@ function archiveSession(endedSession) {
   };
 }
 
-/** Starts a session, which locks the app. Returns whether it saved. */
+/** Starts a session, unless one has locked the app already. Returns whether the app is locked. */
 export function startSession({ screenKey, plannedMin, volumeCeiling }) {
   return (dispatch, getState) => {
+    if (selectAppPhase(getState()) === 'locked') {
+      return true;
+    }
     const unarchivedSession = selectActiveSession(getState());
     if (unarchivedSession && !dispatch(archiveSession(unarchivedSession))) {
       return false;

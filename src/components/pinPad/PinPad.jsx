@@ -1,35 +1,14 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../domain/pin';
 import { usePageLayout } from '../../hooks/usePageLayout';
-import { AppText } from '../AppText';
-import { ErrorText } from '../ErrorText';
 import { Keypad } from './Keypad';
 import { PinDots } from './PinDots';
+import { PinPrompt } from './PinPrompt';
 import { useIdleTimeout } from './useIdleTimeout';
 import { useShake } from './useShake';
-
-function StatusLine({ hint, error, blockedMessage }) {
-  const { isShort } = usePageLayout();
-  const textProps = { variant: isShort ? 'callout' : 'body', className: 'text-center' };
-  if (blockedMessage) {
-    return (
-      <AppText {...textProps} weight="bold" color="danger">
-        {blockedMessage}
-      </AppText>
-    );
-  }
-  if (error) {
-    return <ErrorText {...textProps} message={error} />;
-  }
-  return (
-    <AppText {...textProps} color="textMuted">
-      {hint}
-    </AppText>
-  );
-}
 
 /**
  * Collects a PIN for `onSubmit`, which may be async. If that returns an error message, the pad
@@ -38,10 +17,11 @@ function StatusLine({ hint, error, blockedMessage }) {
  */
 export function PinPad({ title, hint, blockedMessage, onSubmit, onDismiss }) {
   const { t } = useTranslation();
-  const { isShort, isNarrow } = usePageLayout();
+  const { contentWidth, isShort } = usePageLayout();
   const [pin, setPin] = useState('');
   const [error, setError] = useState(null);
   const [isChecking, setIsChecking] = useState(false);
+  const isSubmittingRef = useRef(false);
   const { shakeStyle, startShake } = useShake();
   const restartIdleTimeout = useIdleTimeout({ isPaused: isChecking, onTimeout: onDismiss });
 
@@ -60,8 +40,14 @@ export function PinPad({ title, hint, blockedMessage, onSubmit, onDismiss }) {
   }
 
   async function handleConfirm() {
+    // A second press can arrive before the render that disables the keys.
+    if (isSubmittingRef.current) {
+      return;
+    }
+    isSubmittingRef.current = true;
     setIsChecking(true);
     const submitError = await onSubmit(pin);
+    isSubmittingRef.current = false;
     setIsChecking(false);
     if (submitError) {
       setPin('');
@@ -73,20 +59,13 @@ export function PinPad({ title, hint, blockedMessage, onSubmit, onDismiss }) {
   return (
     <Animated.View style={shakeStyle}>
       <View className={`items-center ${isShort ? 'gap-3' : 'gap-6'}`}>
-        <View className="gap-0.5">
-          <AppText
-            role="heading"
-            variant={isShort || isNarrow ? 'subtitle' : 'title'}
-            className="text-center"
-          >
-            {title}
-          </AppText>
-          <StatusLine
-            hint={isChecking ? t('pin.checking') : hint}
-            error={error}
-            blockedMessage={blockedMessage}
-          />
-        </View>
+        <PinPrompt
+          key={contentWidth}
+          title={title}
+          hint={isChecking ? t('pin.checking') : hint}
+          error={error}
+          blockedMessage={blockedMessage}
+        />
         <PinDots digitCount={pin.length} />
         <Keypad
           isDisabled={isChecking || Boolean(blockedMessage)}

@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -19,6 +20,7 @@ export function MilestoneEditorScreen({ route }) {
   const now = useNow();
   const milestone = useSelector(state => selectMilestoneById(state, milestoneId));
   const [initialDraft] = useState({
+    id: milestoneId ?? nanoid(),
     title: milestone?.title ?? '',
     date: milestone?.date ?? formatIsoDate(now),
     note: milestone?.note ?? '',
@@ -36,7 +38,7 @@ export function MilestoneEditorScreen({ route }) {
       titleRef.current.focus();
       return;
     }
-    setIsSaved(dispatch(saveMilestone({ ...draft, id: milestoneId })));
+    setIsSaved(dispatch(saveMilestone(draft)));
   }
 
   function openDeleteSheet() {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pickDateTime, pressButton, typeText } from '../../../test/actions';
+import { confirmSheet, pickDateTime, pressButton, typeText } from '../../../test/actions';
 import { setClock } from '../../../test/clock';
 import { buildChildProfile, buildMilestone } from '../../../test/factories';
 import { openTab, renderTab } from '../../../test/renderTab';
@@ -96,7 +96,7 @@ test('deletes a milestone after confirmation', async () => {
   await openFirstToothEditor();
 
   await pressButton('Delete milestone');
-  await pressButton('Delete');
+  await confirmSheet('Delete');
 
   expect(screen.getByText('No milestones yet.')).toBeOnTheScreen();
 });
@@ -133,7 +133,7 @@ test('"Discard" leaves without saving', async () => {
   typeText('Title', 'Two teeth');
 
   await pressButton('Back');
-  await pressButton('Discard');
+  await confirmSheet('Discard');
 
   expect(screen.getByRole('button', { name: 'First tooth' })).toBeOnTheScreen();
 });
@@ -154,7 +154,7 @@ test('stays open if Delete fails to write', async () => {
   storage.failWrites();
 
   await pressButton('Delete milestone');
-  await pressButton('Delete');
+  await confirmSheet('Delete');
 
   expect(screen.getByText('Could not save')).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('First tooth');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { TEST_PIN } from '../../../dev/testPin';
-import { enterPin, pressButton } from '../../../test/actions';
+import { confirmSheet, enterPin, pressButton } from '../../../test/actions';
 import { buildCareEvent, buildMilestone, buildSession } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 import { openTab } from '../../../test/renderTab';
@@ -23,7 +23,7 @@ async function enterErasePin(pin) {
 
 async function eraseAllData() {
   await enterErasePin(TEST_PIN);
-  await pressButton('Erase everything');
+  await confirmSheet('Erase everything');
 }
 
 async function completeFirstRun(pin) {
