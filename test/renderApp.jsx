@@ -4,6 +4,18 @@ import { createTestServices } from './createTestServices';
 import { buildRecords } from './factories';
 import { createMemoryStorage } from './memoryStorage';
 
+// Rendering and querying vector art takes about half of a screen test's time, and none asserts on it.
+// index.test.jsx, SceneArt.test.jsx and the end-to-end tests render it.
+jest.mock('react-native-svg', () => {
+  const EmptySvg = () => null;
+  return {
+    ...jest.requireActual('react-native-svg'),
+    __esModule: true,
+    default: EmptySvg,
+    Svg: EmptySvg,
+  };
+});
+
 const FRAME_INTERVAL_MS = 100;
 
 // Screen tests skip whole seconds of play, and each frame of a scene costs milliseconds in Jest.
