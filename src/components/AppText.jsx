@@ -15,7 +15,7 @@ export function AppText({ variant = 'body', weight, color = 'text', style, ...te
   };
   return (
     <Text
-      maxFontSizeMultiplier={MAX_SYSTEM_TEXT_SCALE}
+      maxFontSizeMultiplier={textVariant.maxTextScale ?? MAX_SYSTEM_TEXT_SCALE}
       style={[variantStyle, style]}
       {...textProps}
     />

@@ -1,5 +1,5 @@
-import { AppText } from './AppText';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { AppText } from './AppText';
 
 export function ErrorText({ message, ...textProps }) {
   useAnnouncement(message);

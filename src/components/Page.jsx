@@ -11,14 +11,14 @@ export function Page({ header, footer, children }) {
   return (
     <View className="flex-1 bg-background">
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View className="pb-1" style={{ paddingHorizontal, paddingTop }}>
+        <View className="pb-2" style={{ paddingHorizontal, paddingTop }}>
           {header}
         </View>
         <ScrollView
           ref={scrollRef}
           onLayout={handleLayout}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow gap-3.5 pb-3 pt-2"
+          contentContainerClassName="grow gap-3.5 pb-3 pt-1"
           contentContainerStyle={{ paddingHorizontal }}
         >
           {children}

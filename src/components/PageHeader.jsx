@@ -1,9 +1,7 @@
 import { View } from 'react-native';
+import { HEADER_MAX_TEXT_SCALE } from '../constants/layout';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
-
-// The header doesn't scroll, so a larger title would leave a form no room above the keyboard.
-const MAX_TITLE_TEXT_SCALE = 1.4;
 
 export function PageHeader({ title, onBack }) {
   return (
@@ -13,7 +11,7 @@ export function PageHeader({ title, onBack }) {
         role="heading"
         variant="heading"
         className="flex-1 px-2 text-center"
-        maxFontSizeMultiplier={MAX_TITLE_TEXT_SCALE}
+        maxFontSizeMultiplier={HEADER_MAX_TEXT_SCALE}
       >
         {title}
       </AppText>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { HEADER_MAX_TEXT_SCALE } from '../constants/layout';
 import { useTheme } from '../context/ThemeContext';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { AppText } from './AppText';
@@ -29,7 +30,7 @@ export function StepHeader({ step, stepCount, onBack }) {
             style={{ width: `${(step / stepCount) * 100}%` }}
           />
         </View>
-        <AppText weight="bold" color="textMuted">
+        <AppText weight="bold" color="textMuted" maxFontSizeMultiplier={HEADER_MAX_TEXT_SCALE}>
           {t('common.stepShort', { step, stepCount })}
         </AppText>
       </View>

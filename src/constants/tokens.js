@@ -63,9 +63,9 @@ const FONT_FAMILIES = {
 };
 
 const TEXT_VARIANTS = {
-  display: { fontSize: 42, lineHeight: 52, weight: 'bold' },
-  title: { fontSize: 27, lineHeight: 34, weight: 'bold' },
-  subtitle: { fontSize: 22, lineHeight: 28, weight: 'bold' },
+  display: { fontSize: 42, lineHeight: 52, weight: 'bold', maxTextScale: 1.25 },
+  title: { fontSize: 27, lineHeight: 34, weight: 'bold', maxTextScale: 1.6 },
+  subtitle: { fontSize: 22, lineHeight: 28, weight: 'bold', maxTextScale: 1.8 },
   heading: { fontSize: 18, lineHeight: 24, weight: 'bold' },
   body: { fontSize: 16, lineHeight: 22, weight: 'regular' },
   callout: { fontSize: 14, lineHeight: 20, weight: 'regular' },

@@ -1,6 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, PAGE_MARGIN, TAB_BAR_HEIGHT } from '../constants/layout';
+import {
+  EMPTY_ART_SIZE,
+  MAX_CONTENT_WIDTH,
+  PAGE_MARGIN,
+  TAB_BAR_HEIGHT,
+} from '../constants/layout';
 import { useTheme } from '../context/ThemeContext';
 
 const MIN_VERTICAL_PADDING = 16;
@@ -10,7 +15,6 @@ const NARROW_CONTENT_WIDTH = 310;
 const VERY_NARROW_CONTENT_WIDTH = 270;
 // Even the smallest phone in high contrast is wider, unless its system text is enlarged.
 const LARGE_TEXT_CONTENT_WIDTH = 225;
-const EMPTY_ART_SIZE = 152;
 const SHORT_EMPTY_ART_SIZE = 104;
 
 /** Returns the paddings that centre a page of at most `maxWidth` inside the safe area. */

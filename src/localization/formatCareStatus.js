@@ -14,13 +14,13 @@ function getStatusName(event, elapsedMin) {
   return event.type === 'nap' && elapsedMin <= MAX_AWAKE_MIN ? 'awake' : 'logged';
 }
 
-/** Returns "Just now", "45 min ago", "Asleep 20 min" or "Awake 1 h". */
-export function formatCareStatus(event, now) {
+/** Returns "Just now", "45 min ago" or "Awake 1 h". `context` is that of `formatElapsedTime`. */
+export function formatCareStatus(event, now, context) {
   const elapsedMin = getElapsedMinutes(event.napEnd ?? event.at, now);
   const keyPrefix = `care.status.${getStatusName(event, elapsedMin)}`;
   if (elapsedMin < 1) {
     return i18n.t(`${keyPrefix}.now`);
   }
-  const duration = formatElapsedTime(elapsedMin).replaceAll(' ', NO_BREAK_SPACE);
+  const duration = formatElapsedTime(elapsedMin, context).replaceAll(' ', NO_BREAK_SPACE);
   return i18n.t(`${keyPrefix}.earlier`, { duration });
 }

@@ -2,8 +2,8 @@ import { buildCareEvent } from '../../test/factories';
 import { MINUTE_MS } from '../domain/time';
 import { formatCareStatus } from './formatCareStatus';
 
-function formatWithPlainSpaces(event, elapsedMin) {
-  return formatCareStatus(event, elapsedMin * MINUTE_MS).replace(/\s/g, ' ');
+function formatWithPlainSpaces(event, elapsedMin, context) {
+  return formatCareStatus(event, elapsedMin * MINUTE_MS, context).replace(/\s/g, ' ');
 }
 
 test.each([
@@ -27,4 +27,8 @@ test.each([
   const nap = buildCareEvent({ type: 'nap', at: -30 * MINUTE_MS, napEnd: 0 });
 
   expect(formatWithPlainSpaces(nap, elapsedMin)).toBe(expected);
+});
+
+test('the compact status abbreviates hours and minutes', () => {
+  expect(formatWithPlainSpaces(buildCareEvent({ at: 0 }), 130, 'compact')).toBe('2h 10m ago');
 });

@@ -16,6 +16,11 @@ export function formatShortDate(date) {
   return format(date, 'MMM d, yyyy');
 }
 
+/** Returns "April 2, 2026". */
+export function formatLongDate(date) {
+  return format(date, 'MMMM d, yyyy');
+}
+
 /** Returns "Monday". */
 export function formatWeekday(date) {
   return format(date, 'EEEE');

@@ -53,7 +53,7 @@ export function formatSpokenMinutes(durationMs) {
   return i18n.t('duration.minutes', { count: Math.round(durationMs / MINUTE_MS) });
 }
 
-function formatHoursAndMinutes(totalMin) {
+function formatHoursAndMinutes(totalMin, context) {
   const hours = Math.floor(totalMin / HOUR_MIN);
   const minutes = totalMin % HOUR_MIN;
   if (hours === 0) {
@@ -62,6 +62,7 @@ function formatHoursAndMinutes(totalMin) {
   return i18n.t(minutes === 0 ? 'duration.hoursShort' : 'duration.hoursAndMinutes', {
     hours,
     minutes,
+    context,
   });
 }
 
@@ -74,13 +75,13 @@ export function formatNapDuration(durationMin) {
   return i18n.t('duration.minutesShort', { minutes });
 }
 
-/** Returns "45 min", "2 h 10 min", "14 h" or "3 days". */
-export function formatElapsedTime(elapsedMin) {
+/** Returns "45 min", "2 h 10 min", "14 h" or "3 days". The 'compact' `context` gives "2h 10m". */
+export function formatElapsedTime(elapsedMin, context) {
   if (elapsedMin >= DAY_MIN) {
     return i18n.t('duration.days', { count: Math.floor(elapsedMin / DAY_MIN) });
   }
   if (elapsedMin >= WHOLE_HOURS_FROM_MIN) {
-    return i18n.t('duration.hoursShort', { hours: Math.floor(elapsedMin / HOUR_MIN) });
+    return i18n.t('duration.hoursShort', { hours: Math.floor(elapsedMin / HOUR_MIN), context });
   }
-  return formatHoursAndMinutes(elapsedMin);
+  return formatHoursAndMinutes(elapsedMin, context);
 }

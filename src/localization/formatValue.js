@@ -1,12 +1,6 @@
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { getAgeInMonths } from '../domain/age';
 import { i18n } from './i18n';
-
-/** Returns "April 2, 2026". */
-export function formatLongDate(date) {
-  return format(date, 'MMMM d, yyyy');
-}
 
 /** Returns "9 months": the age at `instant` of a child born on the ISO date `birthday`. */
 export function formatAge(birthday, instant) {

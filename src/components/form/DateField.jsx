@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
 import { formatIsoDate } from '../../domain/time';
-import { formatLongDate } from '../../localization/formatValue';
+import { formatLongDate } from '../../localization/formatDate';
 import { Field } from './Field';
 import { PickerBox } from './PickerBox';
 

@@ -5,6 +5,7 @@ import { WhaleBadge } from '../../components/art/WhaleBadge';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
+import { EMPTY_ART_SIZE } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { ThemeProvider } from '../../context/ThemeContext';
 
@@ -22,7 +23,7 @@ export function AppErrorScreen({ resetErrorBoundary }) {
       <Page footer={<Button label={t('appError.retry')} onPress={resetErrorBoundary} />}>
         <View className="grow justify-center">
           <EmptyState
-            art={<WhaleBadge isAsleep size={152} />}
+            art={<WhaleBadge isAsleep size={EMPTY_ART_SIZE} />}
             title={t('appError.title')}
             message={t('appError.message')}
           />

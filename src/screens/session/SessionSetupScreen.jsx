@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
-import { showSaveFailedToast } from '../../components/toast/showToast';
+import { SaveFailedText } from '../../components/SaveFailedText';
 import { getPlayScreen } from '../../domain/playScreens';
 import { selectSettings } from '../../store/recordsSlice';
 import { startSession } from '../../store/session';
@@ -23,12 +23,11 @@ export function SessionSetupScreen({ navigation, route }) {
   const settings = useSelector(selectSettings);
   const [plannedMin, setPlannedMin] = useState(settings.defaultTimerMin);
   const [volumeCeiling, setVolumeCeiling] = useState(settings.lastVolumeCeiling);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
   function handleStart() {
     Keyboard.dismiss();
-    if (!dispatch(startSession({ screenKey, plannedMin, volumeCeiling }))) {
-      showSaveFailedToast();
-    }
+    setHasSaveFailed(!dispatch(startSession({ screenKey, plannedMin, volumeCeiling })));
   }
 
   return (
@@ -37,6 +36,7 @@ export function SessionSetupScreen({ navigation, route }) {
       footer={
         <>
           <UnlockHint />
+          {hasSaveFailed && <SaveFailedText />}
           <Button
             icon={faLock}
             label={t('setup.start')}

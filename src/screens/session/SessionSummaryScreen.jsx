@@ -1,7 +1,6 @@
 import { faChartSimple } from '@fortawesome/free-solid-svg-icons/faChartSimple';
 import { faFlagCheckered } from '@fortawesome/free-solid-svg-icons/faFlagCheckered';
 import { faShapes } from '@fortawesome/free-solid-svg-icons/faShapes';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -10,7 +9,7 @@ import { WhaleBadge } from '../../components/art/WhaleBadge';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { RowGroup } from '../../components/RowGroup';
-import { showSaveFailedToast } from '../../components/toast/showToast';
+import { SaveFailedText } from '../../components/SaveFailedText';
 import { getCountedMs, getDayCountedMs } from '../../domain/session';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useNow } from '../../hooks/useNow';
@@ -30,14 +29,16 @@ export function SessionSummaryScreen() {
   const dismissSummary = () => dispatch(summaryDismissed());
 
   useBackHandler(dismissSummary);
-  useEffect(() => {
-    if (!isSaved) {
-      showSaveFailedToast();
-    }
-  }, [isSaved]);
 
   return (
-    <Page footer={<Button label={t('summary.backToHome')} onPress={dismissSummary} />}>
+    <Page
+      footer={
+        <>
+          {!isSaved && <SaveFailedText />}
+          <Button label={t('summary.backToHome')} onPress={dismissSummary} />
+        </>
+      }
+    >
       <View className={isShort ? '' : 'pb-3 pt-6'}>
         <WhaleBadge isAsleep size={isShort ? 112 : 174} />
         <AppText role="heading" variant="display" className="pt-3 text-center">

@@ -15,7 +15,7 @@ export function ChildForm({ child, validation, onChange }) {
       <TextField
         label={t('child.name')}
         placeholder={t('child.namePlaceholder')}
-        error={validation.isNameTooLong && t('child.nameTooLong', { count: MAX_NAME_LENGTH })}
+        error={validation.isNameTooLong && t('common.tooLong', { count: MAX_NAME_LENGTH })}
         value={child.name}
         onChangeText={name => onChange({ ...child, name })}
         autoCapitalize="words"

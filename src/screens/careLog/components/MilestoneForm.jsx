@@ -15,7 +15,7 @@ export function MilestoneForm({ draft, validation, hasSubmitted, titleRef, onCha
 
   function getTitleError() {
     if (validation.isTitleTooLong) {
-      return t('milestones.tooLong', { count: MAX_TITLE_LENGTH });
+      return t('common.tooLong', { count: MAX_TITLE_LENGTH });
     }
     return hasSubmitted && validation.isTitleBlank ? t('milestones.titleBlank') : null;
   }
@@ -45,7 +45,7 @@ export function MilestoneForm({ draft, validation, hasSubmitted, titleRef, onCha
           length: countCharacters(draft.note),
           maxLength: MAX_NOTE_LENGTH,
         })}
-        error={validation.isNoteTooLong && t('milestones.tooLong', { count: MAX_NOTE_LENGTH })}
+        error={validation.isNoteTooLong && t('common.tooLong', { count: MAX_NOTE_LENGTH })}
         value={draft.note}
         onChangeText={note => onChange({ ...draft, note })}
         multiline

@@ -16,9 +16,13 @@ export function QuickButton({ type, latestEvent, now, onPress }) {
   const isNapping = latestEvent !== undefined && isOpenNap(latestEvent);
   const color = isNapping ? 'onPrimary' : type;
   const isIconAbove = isNarrow && !hasLargeText;
+  const label = isNapping ? t('care.endNap') : t(`care.types.${type}`);
+  const formatStatus = context =>
+    latestEvent ? formatCareStatus(latestEvent, now, context) : t('care.tapToLog');
 
   return (
     <Touchable
+      aria-label={`${label} ${formatStatus()}`}
       className={`min-h-16 items-center gap-0.5 rounded-[20px] px-1 py-3 ${hasLargeText ? '' : 'flex-1'}`}
       style={[{ backgroundColor: isNapping ? colors.nap : colors[`${type}Tint`] }, controlStyle]}
       onPress={onPress}
@@ -26,11 +30,11 @@ export function QuickButton({ type, latestEvent, now, onPress }) {
       <View className={`items-center gap-x-1.5 gap-y-0.5 ${isIconAbove ? 'flex-col' : 'flex-row'}`}>
         <Icon icon={CARE_ICONS[type]} size={20} color={color} />
         <AppText weight="bold" color={color}>
-          {isNapping ? t('care.endNap') : t(`care.types.${type}`)}
+          {label}
         </AppText>
       </View>
       <AppText variant="small" weight="medium" color={color} className="text-center">
-        {latestEvent ? formatCareStatus(latestEvent, now) : t('care.tapToLog')}
+        {formatStatus('compact')}
       </AppText>
     </Touchable>
   );

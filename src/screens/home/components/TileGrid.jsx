@@ -10,7 +10,7 @@ import { SceneCard } from '../../shared/SceneCard';
 
 const TILE_GAP = 10;
 const THREE_COLUMN_WIDTH = 560;
-const ART_HEIGHT_RATIO = 0.6;
+const ART_HEIGHT_RATIOS_BY_COLUMN_COUNT = { 2: 0.6, 3: 0.69 };
 const FULL_WIDTH_ART_HEIGHT_RATIO = 0.37;
 
 function getColumnCount(width, hasLargeText) {
@@ -49,7 +49,7 @@ export const TileGrid = memo(function TileGridContent({ ageGroup, width }) {
         const isFullWidth = columnCount === (isWide ? 2 : 1);
         const artHeight = isFullWidth
           ? width * FULL_WIDTH_ART_HEIGHT_RATIO
-          : columnWidth * ART_HEIGHT_RATIO;
+          : columnWidth * ART_HEIGHT_RATIOS_BY_COLUMN_COUNT[columnCount];
         return (
           <Tile
             key={key}

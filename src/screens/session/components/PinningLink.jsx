@@ -7,12 +7,12 @@ export function PinningLink({ onPress }) {
   const { t } = useTranslation();
   const { platform } = useServices();
   return (
-    <Touchable className="-my-1.5 min-h-12 justify-center" onPress={onPress}>
+    <Touchable className="-my-1.5 min-h-12 justify-center px-4" onPress={onPress}>
       <AppText variant="caption" color="textMuted" className="text-center">
-        {t('setup.pinningLead')}
-      </AppText>
-      <AppText variant="caption" weight="bold" color="primary" className="text-center">
-        {t('setup.pinningLink', { context: platform })}
+        {`${t('setup.pinningLead')} `}
+        <AppText variant="caption" weight="bold" color="primary">
+          {t('setup.pinningLink', { context: platform })}
+        </AppText>
       </AppText>
     </Touchable>
   );

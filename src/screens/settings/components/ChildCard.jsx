@@ -23,7 +23,7 @@ export function ChildCard() {
       <View className="shrink grow flex-row items-center gap-3">
         <ChildAvatar name={name} />
         <View accessible className="flex-1">
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={1}>
             {name ?? t('child.defaultName')}
           </AppText>
           {birthday && (
