@@ -3,6 +3,7 @@ const { getLaunchOptions } = require('./e2e/support/browser');
 
 module.exports = defineConfig({
   testDir: 'e2e',
+  testIgnore: '**/e2e/screenshots/**',
   outputDir: 'dist/e2e',
   fullyParallel: true,
   workers: 2,

@@ -39,6 +39,10 @@ export function sendCommand(page, command, value) {
   return page.evaluate(message => window.postMessage(message, '*'), { command, value });
 }
 
+export function failWrites(page) {
+  return sendCommand(page, 'setWriteFailure', true);
+}
+
 export function readRecord(page, key) {
   return page.evaluate(
     storageKey => JSON.parse(localStorage.getItem(storageKey)),
@@ -50,6 +54,20 @@ export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Waits for `text`, and scrolls it into view. */
+export function showText(page, text) {
+  return page.getByText(text).scrollIntoViewIfNeeded();
+}
+
+/** Scrolls to the end of the page whose last content is `lastText`. */
+export function scrollToEnd(page, lastText) {
+  return page.getByText(lastText).evaluate(element => element.scrollIntoView());
+}
+
 export async function enterPin(page, pin) {
   for (const digit of pin) {
     await pressButton(page, digit);
@@ -58,9 +76,7 @@ export async function enterPin(page, pin) {
 }
 
 export async function openSetup(page, screenKey) {
-  await page
-    .getByRole('tab', { name: en.home.groups[getPlayScreen(screenKey).group].name })
-    .click();
+  await openTab(page, en.home.groups[getPlayScreen(screenKey).group].name);
   await pressButton(page, en.playScreens[screenKey].name);
 }
 
