@@ -9,6 +9,7 @@ import { usePageLayout } from '../../hooks/usePageLayout';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+import { hideToast } from './showToast';
 
 const TOAST_DURATION_MS = 5000;
 
@@ -24,7 +25,7 @@ function ToastCard({ type, message, onUndo }) {
   useAnnouncement(message);
 
   function handleUndo() {
-    Toast.hide();
+    hideToast();
     onUndo();
   }
 

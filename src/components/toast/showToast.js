@@ -10,3 +10,7 @@ export function showToast(message, onUndo) {
 export function showSaveFailedToast(onUndo) {
   Toast.show({ type: 'error', text1: i18n.t('common.saveFailed'), props: { onUndo } });
 }
+
+export function hideToast() {
+  Toast.hide();
+}

@@ -121,7 +121,15 @@ describe('the quick bar', () => {
 
     await advanceTime(1000);
 
-    expect(screen.getByText('2 h 10 min ago')).toBeOnTheScreen();
+    expect(screen.getByText('2h 10m ago')).toBeOnTheScreen();
+  });
+
+  test('gives a screen reader "min" in place of "m"', async () => {
+    setClock('2027-01-08T12:00');
+
+    await renderApp({ records: { careEvents: [buildEventAt('feed', '2027-01-08T09:50')] } });
+
+    expect(screen.getByLabelText('Feed 2 h 10 min ago')).toBeOnTheScreen();
   });
 
   test("shows an open nap's length after a return from the background", async () => {

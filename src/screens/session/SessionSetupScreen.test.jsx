@@ -100,6 +100,23 @@ test('says that sound is off', async () => {
   expect(screen.getByText('Sound is off in Settings, so play is silent.')).toBeOnTheScreen();
 });
 
+test('says that Sensory Drift has no sound', async () => {
+  await renderApp();
+
+  await pressButton('Sensory Drift');
+
+  expect(screen.getByText('This screen has no sound.')).toBeOnTheScreen();
+});
+
+test("opens without Home's toast", async () => {
+  await renderApp();
+  await pressButton('Feed');
+
+  await pressButton('Bubbles');
+
+  expect(screen.queryByText('Feed logged')).toBeNull();
+});
+
 test.each(['settings', 'activeSession'])(
   'shows "Could not save" and keeps the timer when the write of %s fails',
   async failingKey => {

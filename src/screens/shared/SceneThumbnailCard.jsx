@@ -13,7 +13,7 @@ export function SceneThumbnailCard({ screenKey, children }) {
     >
       <SceneArt
         screenKey={screenKey}
-        className={`rounded-[14px] ${hasLargeText ? 'aspect-[5/2]' : 'aspect-[3/2] w-[35%]'}`}
+        className={`rounded-[14px] ${hasLargeText ? 'aspect-[5/2]' : 'aspect-[8/5] w-[36%] max-w-40'}`}
       />
       <View className="shrink">{children}</View>
     </Card>

@@ -10,7 +10,7 @@ import { SceneCard } from '../../shared/SceneCard';
 
 const TILE_GAP = 10;
 const THREE_COLUMN_WIDTH = 560;
-const ART_HEIGHT_RATIOS_BY_COLUMN_COUNT = { 2: 0.6, 3: 0.69 };
+const ART_HEIGHT_RATIOS_BY_COLUMN_COUNT = { 2: 0.6, 3: 0.65 };
 const FULL_WIDTH_ART_HEIGHT_RATIO = 0.37;
 
 function getColumnCount(width, hasLargeText) {
