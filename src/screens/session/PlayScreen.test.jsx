@@ -5,6 +5,7 @@ import {
   CORNER_TOUCH,
   enterPin,
   openPinPad,
+  pressButton,
   sendTouches,
   spendTimeInBackground,
   startPlay,
@@ -60,6 +61,15 @@ describe('lock', () => {
     expect(screen.getByRole('button', { includeHiddenElements: true })).toHaveAccessibleName(
       'Unlock',
     );
+  });
+
+  test('offers no Undo for a feed that was logged just before Start', async () => {
+    await renderApp();
+    await pressButton('Feed');
+
+    await startPlay();
+
+    expect(screen.queryByText('Undo', { includeHiddenElements: true })).toBeNull();
   });
 
   test('hides the system bars at the start and when focus returns', async () => {
