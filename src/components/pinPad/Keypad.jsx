@@ -2,26 +2,39 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faDeleteLeft } from '@fortawesome/free-solid-svg-icons/faDeleteLeft';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Touchable } from 'react-native-gesture-handler';
 import { FIXED_CONTROL_MAX_TEXT_SCALE } from '../../constants/layout';
 import { useTheme } from '../../context/ThemeContext';
 import { usePageLayout } from '../../hooks/usePageLayout';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
 
 const NONZERO_DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9'];
 
-function Key({ label, className = '', ...touchableProps }) {
+// On Android, React Native sends every finger to the first finger's view, so its Pressable ignores
+// a tap while a finger rests on the scene. Gesture-handler's Touchable tracks each finger.
+function Key({ label, className = '', disabled, onPress, children }) {
   const { controlStyle } = useTheme();
   const { isShort } = usePageLayout();
   const sizeClassName = isShort ? 'h-14 w-14' : 'h-[72px] w-[72px]';
   return (
     <Touchable
-      aria-label={label}
-      className={`items-center justify-center rounded-full ${sizeClassName} ${className}`}
-      style={controlStyle}
-      {...touchableProps}
-    />
+      accessible
+      role="button"
+      accessibilityLabel={label}
+      accessibilityState={{ disabled }}
+      aria-disabled={disabled}
+      activeOpacity={0.6}
+      disabled={disabled}
+      onPress={onPress}
+    >
+      <View
+        className={`items-center justify-center rounded-full ${disabled ? 'opacity-40' : ''} ${sizeClassName} ${className}`}
+        style={controlStyle}
+      >
+        {children}
+      </View>
+    </Touchable>
   );
 }
 

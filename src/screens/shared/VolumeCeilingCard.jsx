@@ -49,7 +49,7 @@ export function VolumeCeilingCard({ ceiling, usesSound = true, onChange }) {
       <View className="flex-row items-center gap-2">
         <Icon icon={faVolumeLow} color="textMuted" />
         <Slider
-          aria-label={t('volume.title')}
+          accessibilityLabel={t('volume.title')}
           aria-valuenow={Math.round(ceiling * 100)}
           style={styles.slider}
           minimumValue={0}
