@@ -1,16 +1,11 @@
 import { Circle, Ellipse, Path } from 'react-native-svg';
 import { Cheek, Eye } from '../../components/art/faceParts';
 import { Fish } from '../../components/art/Fish';
-import {
-  Mirrored,
-  RadialInstances,
-  RoundedShape,
-  Stroke,
-  Transform,
-} from '../../components/art/primitives';
+import { Mirrored, RoundedShape, Stroke, Transform } from '../../components/art/primitives';
 import { SmilingStar } from '../../components/art/Star';
 import { Wave } from '../../components/art/Wave';
 import { PLAY_COLORS } from '../../constants/playColors';
+import { FULL_TURN } from '../engine/math.worklet';
 
 const DROPLET_COLORS = ['#FFFFFF', '#FFC9EE', '#B8FFF0'];
 const WAVE_COLORS = ['#56B5EA', '#3092DA', '#2271BF'];
@@ -69,19 +64,25 @@ export function Ring({ highContrast }) {
   return <Circle r={47} fill="none" stroke="#FFFFFF" strokeWidth={highContrast ? 5 : 2.2} />;
 }
 
-export function Droplets({ count }) {
-  return (
-    <RadialInstances count={count}>
-      {index => (
-        <Ellipse
-          cx={index % 2 ? 44 : 49}
-          rx={index % 2 ? 2.8 : 5.5}
-          ry={2.8}
-          fill={DROPLET_COLORS[index % DROPLET_COLORS.length]}
-        />
-      )}
-    </RadialInstances>
+function getDropletPath(index, count) {
+  const angle = (FULL_TURN * index) / count;
+  const [innerPoint, outerPoint] = (index % 2 ? [44, 44.5] : [46, 52]).map(
+    radius => `${(radius * Math.cos(angle)).toFixed(1)} ${(radius * Math.sin(angle)).toFixed(1)}`,
   );
+  return `M${innerPoint}L${outerPoint}`;
+}
+
+// One path per colour, because every SVG element is a native view, and each burst has its own.
+export function Droplets({ count }) {
+  const paths = Array.from({ length: count }, (_, index) => getDropletPath(index, count));
+  return DROPLET_COLORS.map((color, colorIndex) => (
+    <Stroke
+      key={color}
+      d={paths.filter((_, index) => index % DROPLET_COLORS.length === colorIndex).join('')}
+      width={5.4}
+      color={color}
+    />
+  ));
 }
 
 export function Splash() {

@@ -2,28 +2,10 @@ import { useMemo } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { ArtCanvas } from './ArtCanvas';
 import { getFrameStyle } from './frameStyle';
+import { getPoseStyle } from './poseStyle.worklet';
 import { CoordinatesContext, useCoordinates, useSharedPoses } from './spriteContexts';
 
 const ORIGIN = { x: 0, y: 0 };
-
-function usePoseStyle(sharedPose, pointsPerUnit, maxScale) {
-  return useAnimatedStyle(() => {
-    const pose = sharedPose.value;
-    if (pose === null) {
-      return { opacity: 0 };
-    }
-    return {
-      opacity: pose.opacity,
-      transform: [
-        { translateX: pose.x * pointsPerUnit },
-        { translateY: pose.y * pointsPerUnit },
-        { rotate: `${pose.rotation.toFixed(3)}rad` },
-        { scaleX: pose.scaleX / maxScale },
-        { scaleY: pose.scaleY / maxScale },
-      ],
-    };
-  });
-}
 
 /**
  * The view of `state.sprites[name][index]`.
@@ -44,7 +26,10 @@ export function Sprite({
   children,
 }) {
   const parent = useCoordinates();
-  const poseStyle = usePoseStyle(useSharedPoses(name)[index], parent.pointsPerUnit, maxScale);
+  const sharedPose = useSharedPoses(name)[index];
+  const poseStyle = useAnimatedStyle(() =>
+    getPoseStyle(sharedPose.value, parent.pointsPerUnit, maxScale),
+  );
   const frame = getFrameStyle(parent, {
     ...anchor,
     width: width * maxScale,

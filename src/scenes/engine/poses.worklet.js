@@ -1,5 +1,9 @@
 'worklet';
 
+// A smaller change is less than a pixel on any sprite, so it waits until it has accumulated.
+const POSITION_TOLERANCE = 0.15;
+const RATIO_TOLERANCE = 0.002;
+
 function isVisible(sprite) {
   return sprite.isActive && sprite.opacity > 0;
 }
@@ -14,17 +18,16 @@ export function getPose(sprite) {
 }
 
 function isPoseCurrent(pose, sprite) {
-  if (pose === null) {
-    return !isVisible(sprite);
+  if (pose === null || !isVisible(sprite)) {
+    return pose === null && !isVisible(sprite);
   }
   return (
-    sprite.isActive &&
-    pose.x === sprite.x &&
-    pose.y === sprite.y &&
-    pose.rotation === sprite.rotation &&
-    pose.scaleX === sprite.scaleX &&
-    pose.scaleY === sprite.scaleY &&
-    pose.opacity === sprite.opacity &&
+    Math.abs(pose.y - sprite.y) < POSITION_TOLERANCE &&
+    Math.abs(pose.x - sprite.x) < POSITION_TOLERANCE &&
+    Math.abs(pose.rotation - sprite.rotation) < RATIO_TOLERANCE &&
+    Math.abs(pose.scaleX - sprite.scaleX) < RATIO_TOLERANCE &&
+    Math.abs(pose.scaleY - sprite.scaleY) < RATIO_TOLERANCE &&
+    Math.abs(pose.opacity - sprite.opacity) < RATIO_TOLERANCE &&
     pose.detail === sprite.detail
   );
 }
