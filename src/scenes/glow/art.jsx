@@ -23,11 +23,9 @@ const LIGHT_COLORS = ['#3DF5B8', '#FF6FBC', '#4FC3FF', '#FFAE3D', '#A984FF', '#F
 
 // Nested translucent strokes stand in for a blur, which Android would compute in software.
 const TRAIL_LAYERS = [
-  { width: TRAIL_WIDTH, opacity: 0.035 },
-  { width: 39, opacity: 0.055 },
-  { width: 31, opacity: 0.09 },
-  { width: 24, opacity: 0.15 },
-  { width: 18, opacity: 0.3 },
+  { width: TRAIL_WIDTH, opacity: 0.07 },
+  { width: 27, opacity: 0.15 },
+  { width: 19, opacity: 0.32 },
   { width: 12.5 },
   { width: 5, color: '#FFFFFF', opacity: 0.84 },
 ];

@@ -13,8 +13,8 @@ import { spawnLight, stepLight } from './lights.worklet';
 import { stepBurst, stepSparkle } from './sparkles.worklet';
 import { createStars, stepStar } from './stars.worklet';
 
-export const TRAIL_WIDTH = 48;
-export const FIREFLY_TRAIL_WIDTH = 24;
+export const TRAIL_WIDTH = 36;
+export const FIREFLY_TRAIL_WIDTH = 18;
 
 const TILE_COUNT = 48;
 const FIREFLY_TILE_COUNT = 11;

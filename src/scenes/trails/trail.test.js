@@ -5,7 +5,6 @@ import { simulation as glow } from '../glow/simulation.worklet';
 import { PATH_UNITS_PER_UNIT } from './segments.worklet';
 import { TILE_SIZE } from './tiles.worklet';
 
-const MIN_STROKE_RADIUS = 22;
 const SIMULATIONS = {
   glow,
   fingerpaint: { ...fingerpaint, populateState: null, spawnAmbient: null },
@@ -56,7 +55,8 @@ function findClippedCurves(driver) {
       .getActiveSprites('tiles')
       .flatMap(tile => parseCurves(tile).map(curve => formatKey(tile, curve))),
   );
-  const offsets = [0.1 - MIN_STROKE_RADIUS, MIN_STROKE_RADIUS - 0.1];
+  const strokeRadius = driver.state.trail.pathRadius / PATH_UNITS_PER_UNIT;
+  const offsets = [0.1 - strokeRadius, strokeRadius - 0.1];
   return getDrawnCurves(driver).filter(curve =>
     [curve.start, curve.end]
       .flatMap(({ x, y }) =>

@@ -149,10 +149,10 @@ function advanceTailTime(state, trail, deltaS) {
   );
 }
 
-/** Under many fingers each tail moves in every second frame, which halves the tails' redraws. */
+/** Under many fingers each tail moves in every third frame only, because each move redraws a tile. */
 function isTrimDue(state, trail, stroke) {
   return (
-    state.pointers.length <= MAX_FULL_RATE_POINTER_COUNT || (trail.frameCount + stroke.id) % 2 === 0
+    state.pointers.length <= MAX_FULL_RATE_POINTER_COUNT || (trail.frameCount + stroke.id) % 3 === 0
   );
 }
 
