@@ -7,11 +7,7 @@ import { CoordinatesContext, SharedPosesContext } from './spriteContexts';
 import { useSimulation } from './useSimulation';
 import { getViewport } from './viewport';
 
-/**
- * Runs and draws a registry entry. `settings` is `{ width, height, group, reduceMotion,
- * highContrast }`, with the size in points; change the `key` to apply new settings.
- */
-export function SceneHost({ scene, settings, isPaused, onSound, onError }) {
+function RunningScene({ scene, settings, isPaused, onSound, onError }) {
   const { Scene, simulation } = scene;
   const { group, reduceMotion, highContrast } = settings;
   const { width, height, pointsPerUnit } = getViewport(settings);
@@ -47,4 +43,12 @@ export function SceneHost({ scene, settings, isPaused, onSound, onError }) {
       </GestureDetector>
     </View>
   );
+}
+
+/**
+ * Runs and draws a registry entry. `settings` is `{ width, height, group, reduceMotion,
+ * highContrast }`, with the size in points. A change of any of them restarts the scene.
+ */
+export function SceneHost(props) {
+  return <RunningScene key={JSON.stringify(props.settings)} {...props} />;
 }

@@ -22,24 +22,26 @@ const TEN_TOUCHES = Array.from({ length: 10 }, (_, id) => ({
 }));
 
 async function renderScene(scene, { isPaused = false, ...settings } = {}) {
-  const callbacks = { onRender: jest.fn(), onError: jest.fn() };
-  render(
-    <ServicesContext value={createTestServices().services}>
+  const { services } = createTestServices();
+  const [onRender, onSound, onError] = [jest.fn(), jest.fn(), jest.fn()];
+  const createTree = size => (
+    <ServicesContext value={services}>
       <GestureHandlerRootView>
-        <Profiler id="scene" onRender={callbacks.onRender}>
+        <Profiler id="scene" onRender={onRender}>
           <SceneHost
             scene={scene}
-            settings={{ ...SETTINGS, ...settings }}
+            settings={{ ...SETTINGS, ...settings, ...size }}
             isPaused={isPaused}
-            onSound={jest.fn()}
-            onError={callbacks.onError}
+            onSound={onSound}
+            onError={onError}
           />
         </Profiler>
       </GestureHandlerRootView>
-    </ServicesContext>,
+    </ServicesContext>
   );
+  render(createTree());
   await advanceTime(50);
-  return callbacks;
+  return { onRender, onError, resizeWindow: size => screen.rerender(createTree(size)) };
 }
 
 function getSpriteViews() {
@@ -65,6 +67,20 @@ describe.each(Object.entries(SCENES))('%s', (_screenKey, scene) => {
     await dragTenFingers();
 
     expect(onRender).not.toHaveBeenCalled();
+  });
+
+  test('has the new size and no pointer after a resize under ten fingers', async () => {
+    const stepState = jest.fn(scene.simulation.stepState);
+    const { resizeWindow } = await renderScene({
+      ...scene,
+      simulation: { ...scene.simulation, stepState },
+    });
+    sendTouches('down', TEN_TOUCHES);
+
+    resizeWindow({ width: 844, height: 390 });
+    await advanceTime(50);
+
+    expect(stepState.mock.lastCall[0]).toMatchObject({ width: 844, height: 390, pointers: [] });
   });
 
   test('plays without an error in high contrast and reduce motion', async () => {

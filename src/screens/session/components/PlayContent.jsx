@@ -27,7 +27,6 @@ function SessionScene({ session }) {
 
   return (
     <SceneHost
-      key={`${width}x${height}`}
       scene={scene}
       settings={{ width, height, group, reduceMotion, highContrast }}
       isPaused={!isForeground}
