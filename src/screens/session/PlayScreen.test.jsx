@@ -172,6 +172,17 @@ describe('timer', () => {
   });
 });
 
+test('runs no frame in the background', async () => {
+  const { phone } = await renderPlay();
+  await act(async () => phone.setForeground(false));
+  await advanceTime(200);
+  const stepState = jest.spyOn(SCENES.bubbles.simulation, 'stepState');
+
+  await advanceTime(1000);
+
+  expect(stepState).not.toHaveBeenCalled();
+});
+
 describe('sound', () => {
   test('a touch in the corner zone reaches the scene', async () => {
     const { phone } = await renderPlay();
