@@ -64,23 +64,29 @@ export function Ring({ highContrast }) {
   return <Circle r={47} fill="none" stroke="#FFFFFF" strokeWidth={highContrast ? 5 : 2.2} />;
 }
 
+function formatPolarPoint(distance, angle) {
+  return `${(distance * Math.cos(angle)).toFixed(1)} ${(distance * Math.sin(angle)).toFixed(1)}`;
+}
+
+/** Returns the outline of a teardrop whose tip points at the origin. */
 function getDropletPath(index, count) {
   const angle = (FULL_TURN * index) / count;
-  const [innerPoint, outerPoint] = (index % 2 ? [44, 44.5] : [46, 52]).map(
-    radius => `${(radius * Math.cos(angle)).toFixed(1)} ${(radius * Math.sin(angle)).toFixed(1)}`,
-  );
-  return `M${innerPoint}L${outerPoint}`;
+  const [distance, radius] = index % 2 ? [44, 2.2] : [50, 3.3];
+  const halfAngle = (0.9 * radius) / distance;
+  const tip = formatPolarPoint(distance - 1.9 * radius, angle);
+  const arcStart = formatPolarPoint(distance, angle - halfAngle);
+  const arcEnd = formatPolarPoint(distance, angle + halfAngle);
+  return `M${tip}L${arcStart}A${radius} ${radius} 0 1 1 ${arcEnd}Z`;
 }
 
 // One path per colour, because every SVG element is a native view, and each burst has its own.
 export function Droplets({ count }) {
   const paths = Array.from({ length: count }, (_, index) => getDropletPath(index, count));
   return DROPLET_COLORS.map((color, colorIndex) => (
-    <Stroke
+    <Path
       key={color}
       d={paths.filter((_, index) => index % DROPLET_COLORS.length === colorIndex).join('')}
-      width={5.4}
-      color={color}
+      fill={color}
     />
   ));
 }
