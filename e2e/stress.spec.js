@@ -14,7 +14,6 @@ import { sendRandomInput } from './support/randomInput';
 const TOTAL_EVENT_COUNT = Number(process.env.STRESS_EVENT_COUNT ?? 2200);
 const EVENTS_PER_SCREEN = Math.ceil(TOTAL_EVENT_COUNT / PLAY_SCREENS.length);
 const TIMEOUT_PER_EVENT_MS = 500;
-const PIN_PAD_TIMEOUT_MS = 10_000;
 
 for (const [index, { key }] of PLAY_SCREENS.entries()) {
   test(`${key} keeps playing under random input until the PIN is entered`, async ({ page }) => {
@@ -28,8 +27,9 @@ for (const [index, { key }] of PLAY_SCREENS.entries()) {
     await pauseClock(page);
 
     await sendRandomInput(page, { seed: index + 1, eventCount: EVENTS_PER_SCREEN });
-    await page.clock.fastForward(PIN_PAD_TIMEOUT_MS);
     await page.clock.resume();
+    // The input may leave the PIN pad open with digits in it, until its timeout closes it.
+    await page.getByRole('button', { name: 'Back to play' }).waitFor({ state: 'hidden' });
 
     expect(errors).toEqual([]);
     expect(await readRecord(page, 'activeSession')).toMatchObject({ state: 'running' });
